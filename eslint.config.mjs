@@ -1,0 +1,102 @@
+import js from '@eslint/js'
+import { configs, plugins } from 'eslint-config-airbnb-extended'
+import prettier from 'eslint-config-prettier'
+import jest from 'eslint-plugin-jest'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import { readdirSync } from 'node:fs'
+
+// A folder imports only from those after it, and no route imports another.
+const LAYERS = ['navigation', 'routes', 'components', 'hooks', 'store', 'services', 'models', 'constants']
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map(above => `src/${above}`),
+}))
+const routeZones = readdirSync('src/routes').map(route => ({
+  target: `src/routes/${route}`,
+  from: 'src/routes',
+  except: [route],
+}))
+
+export default defineConfig([
+  globalIgnores(['android', 'ios', 'dist', 'build', 'coverage', '**/.cache', 'test-results']),
+  js.configs.recommended,
+  plugins.stylistic,
+  plugins.importX,
+  plugins.react,
+  plugins.reactHooks,
+  plugins.reactA11y,
+  plugins.typescriptEslint,
+  ...configs.base.recommended,
+  ...configs.react.recommended,
+  ...configs.base.typescript,
+  ...configs.react.typescript,
+  prettier,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { react: { version: '19.2' } },
+    rules: {
+      curly: ['error', 'all'],
+      'default-case': 'off',
+      'func-style': ['error', 'expression'],
+      'no-console': 'error',
+      'no-magic-numbers': ['error', { ignore: [-1, 0, 1, 2, 3, 4, 100], ignoreArrayIndexes: true }],
+      'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['draft'] }],
+      'no-void': ['error', { allowAsStatement: true }],
+      'import-x/extensions': ['error', 'never', { json: 'always', svg: 'always' }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-named-as-default': 'off',
+      'import-x/no-rename-default': 'off',
+      'import-x/no-restricted-paths': ['error', { zones: [...layerZones, ...routeZones] }],
+      'import-x/order': 'off',
+      'import-x/prefer-default-export': 'off',
+      'react/function-component-definition': ['error', { namedComponents: 'arrow-function' }],
+      'react/jsx-key': 'error',
+      'react/jsx-no-useless-fragment': ['error', { allowExpressions: true }],
+      'react/react-in-jsx-scope': 'off',
+      'react/require-default-props': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parserOptions: { projectService: false, project: './tsconfig.eslint.json' } },
+    rules: {
+      '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unnecessary-condition': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  {
+    files: ['tools/**', 'bench/**', 'e2e/**', '*.*'],
+    rules: {
+      'no-await-in-loop': 'off',
+      'no-console': 'off',
+      'no-restricted-syntax': 'off',
+      'import-x/no-extraneous-dependencies': 'off',
+    },
+  },
+  {
+    files: ['*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', module: 'writable', require: 'readonly' } },
+  },
+  {
+    files: ['**/__tests__/**', 'src/testing/**', 'e2e/**', 'jest.setup.ts'],
+    rules: {
+      'global-require': 'off',
+      'no-await-in-loop': 'off',
+      'no-magic-numbers': 'off',
+      'no-restricted-syntax': 'off',
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+      'import-x/no-extraneous-dependencies': 'off',
+    },
+  },
+  {
+    files: ['**/__tests__/**'],
+    extends: [jest.configs['flat/recommended'], jest.configs['flat/style']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*'] }] },
+  },
+])

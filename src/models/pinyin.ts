@@ -1,0 +1,50 @@
+export const NEUTRAL = 5
+
+export type Tone = 1 | 2 | 3 | 4 | typeof NEUTRAL
+
+export type Syllable = {
+  /** As written, with any apostrophe before it and erhua after it. */
+  text: string
+  /** Lower case and toneless, without erhua: `lü`, `na`. */
+  sound: string
+  tone: Tone
+  erhua: boolean
+}
+
+const MARKED: Record<string, string> = { a: 'āáǎà', e: 'ēéěè', i: 'īíǐì', o: 'ōóǒò', u: 'ūúǔù', ü: 'ǖǘǚǜ' }
+const UNMARKED = new Map(
+  Object.entries(MARKED).flatMap(([vowel, marks]) =>
+    [...marks].map((mark, index) => [mark, { vowel, tone: (index + 1) as Tone }] as const),
+  ),
+)
+const VOWEL = `[${Object.entries(MARKED).flat().join('')}]`
+// An n, g or r before a vowel opens the next syllable; otherwise pinyin writes an apostrophe.
+const SYLLABLE = new RegExp(`'?(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?${VOWEL}+(?:ng?(?!${VOWEL}))?(?:r(?!${VOWEL}))?`, 'gi')
+
+const readSyllable = (text: string): Syllable => {
+  const signs = [...text.toLowerCase().replace("'", '')]
+  const letters = signs.map(sign => UNMARKED.get(sign)?.vowel ?? sign).join('')
+  const tone = signs.map(sign => UNMARKED.get(sign)?.tone).find(Boolean) ?? NEUTRAL
+  const erhua = letters.endsWith('r') && letters !== 'er'
+  return { text, sound: erhua ? letters.slice(0, -1) : letters, tone, erhua }
+}
+
+export const syllablesOf = (pinyin: string): Syllable[] => (pinyin.match(SYLLABLE) ?? []).map(readSyllable)
+
+export const withoutPunctuation = (token: string): string => token.replace(/[,.?!:;]+$/, '')
+
+const markTone = (sound: string, tone: number): string =>
+  sound.replace(/[ae]|o(?=u)|[iouü](?=[^aeiouü]*$)/i, vowel => {
+    const marked = MARKED[vowel.toLowerCase()]?.[tone - 1] ?? vowel
+    return vowel === vowel.toLowerCase() ? marked : marked.toUpperCase()
+  })
+
+/** `nu:3 er2` becomes `nǚ'ér`. */
+export const fromNumbered = (numbered: string): string =>
+  numbered
+    .split(' ')
+    .map((syllable, index) => {
+      const sound = syllable.slice(0, -1).replace('u:', 'ü')
+      return (index > 0 && /^[aeo]/.test(sound) ? "'" : '') + markTone(sound, Number(syllable.slice(-1)))
+    })
+    .join('')
