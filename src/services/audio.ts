@@ -1,0 +1,33 @@
+import { Platform } from 'react-native'
+import Sound from 'react-native-sound'
+
+import { type StartClip, createAudioChannel } from './audioChannel'
+
+const AUDIO_FOLDER = Platform.OS === 'android' ? 'asset:/audio' : `${Sound.MAIN_BUNDLE}/audio`
+
+// Ambient mixes with the learner's music and obeys the silent switch.
+// On Android any category takes the audio focus and never gives it back, which stops that music for good.
+if (Platform.OS === 'ios') {
+  Sound.setCategory('Ambient')
+}
+
+const startClip: StartClip = (audioFile, { onStart, onEnd, onError }) => {
+  let isReleased = false
+  const sound = new Sound(audioFile, AUDIO_FOLDER, (error: unknown) => {
+    if (error) {
+      onError()
+    } else if (isReleased) {
+      // The library ignores a release during loading, and leaked players silence Android.
+      sound.release()
+    } else {
+      onStart()
+      sound.play(success => (success ? onEnd() : onError()))
+    }
+  })
+  return () => {
+    isReleased = true
+    sound.release()
+  }
+}
+
+export const { playClip, stopClip } = createAudioChannel(startClip)

@@ -1,0 +1,21 @@
+import { type StartClip, createAudioChannel } from './audioChannel'
+
+const AUDIO_FOLDER = '/audio'
+/** The browser refused to play before the first tap, or the play was interrupted. Nothing is wrong with the clip. */
+const HARMLESS_ERRORS = ['NotAllowedError', 'AbortError']
+
+const startClip: StartClip = (audioFile, { onStart, onEnd, onError }) => {
+  const element = new Audio(`${AUDIO_FOLDER}/${audioFile}`)
+  element.addEventListener('ended', onEnd)
+  element.addEventListener('error', onError)
+  // Safari plays only when asked within the tap itself, so this does not wait for the load.
+  element.play().then(onStart, (error: DOMException) => (HARMLESS_ERRORS.includes(error.name) ? onEnd() : onError()))
+  return () => {
+    element.pause()
+    // Loading without a source cancels the download and frees the decoder.
+    element.removeAttribute('src')
+    element.load()
+  }
+}
+
+export const { playClip, stopClip } = createAudioChannel(startClip)
