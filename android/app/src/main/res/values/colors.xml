@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#0f1c47</color>
+</resources>
