@@ -6,7 +6,7 @@ import { type StartClip, createAudioChannel } from './audioChannel'
 const AUDIO_FOLDER = Platform.OS === 'android' ? 'asset:/audio' : `${Sound.MAIN_BUNDLE}/audio`
 
 // Ambient mixes with the learner's music and obeys the silent switch.
-// On Android any category takes the audio focus and never gives it back, which stops that music for good.
+// Android gets no category: there it takes the audio focus for good, and Ambient means the notification volume.
 if (Platform.OS === 'ios') {
   Sound.setCategory('Ambient')
 }
