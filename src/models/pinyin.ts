@@ -3,7 +3,7 @@ export const NEUTRAL = 5
 export type Tone = 1 | 2 | 3 | 4 | typeof NEUTRAL
 
 export type Syllable = {
-  /** As written, with any apostrophe before it and erhua after it. */
+  /** As written, with any apostrophe or hyphen before it and erhua after it. */
   text: string
   /** Lower case and toneless, without erhua: `lü`, `na`. */
   sound: string
@@ -17,12 +17,13 @@ const UNMARKED = new Map(
     [...marks].map((mark, index) => [mark, { vowel, tone: (index + 1) as Tone }] as const),
   ),
 )
+export const TONE_MARKS = /[\u0300\u0301\u0304\u030C]/g
 const VOWEL = `[${Object.entries(MARKED).flat().join('')}]`
 // An n, g or r before a vowel opens the next syllable; otherwise pinyin writes an apostrophe.
-const SYLLABLE = new RegExp(`'?(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?${VOWEL}+(?:ng?(?!${VOWEL}))?(?:r(?!${VOWEL}))?`, 'gi')
+const SYLLABLE = new RegExp(`['-]?(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?${VOWEL}+(?:ng?(?!${VOWEL}))?(?:r(?!${VOWEL}))?`, 'gi')
 
 const readSyllable = (text: string): Syllable => {
-  const signs = [...text.toLowerCase().replace("'", '')]
+  const signs = [...text.toLowerCase().replace(/['-]/, '')]
   const letters = signs.map(sign => UNMARKED.get(sign)?.vowel ?? sign).join('')
   const tone = signs.map(sign => UNMARKED.get(sign)?.tone).find(Boolean) ?? NEUTRAL
   const erhua = letters.endsWith('r') && letters !== 'er'
@@ -33,11 +34,16 @@ export const syllablesOf = (pinyin: string): Syllable[] => (pinyin.match(SYLLABL
 
 export const withoutPunctuation = (token: string): string => token.replace(/[,.?!:;]+$/, '')
 
-const markTone = (sound: string, tone: number): string =>
-  sound.replace(/[ae]|o(?=u)|[iouü](?=[^aeiouü]*$)/i, vowel => {
-    const marked = MARKED[vowel.toLowerCase()]?.[tone - 1] ?? vowel
-    return vowel === vowel.toLowerCase() ? marked : marked.toUpperCase()
-  })
+/** A syllable with this tone's mark in place of any that it has. */
+export const withTone = (syllable: string, tone: number): string =>
+  syllable
+    .normalize('NFD')
+    .replace(TONE_MARKS, '')
+    .normalize('NFC')
+    .replace(/[ae]|o(?=u)|[iouü](?=[^aeiouü]*$)/i, vowel => {
+      const marked = MARKED[vowel.toLowerCase()]?.[tone - 1] ?? vowel
+      return vowel === vowel.toLowerCase() ? marked : marked.toUpperCase()
+    })
 
 /** `nu:3 er2` becomes `nǚ'ér`. */
 export const fromNumbered = (numbered: string): string =>
@@ -45,6 +51,6 @@ export const fromNumbered = (numbered: string): string =>
     .split(' ')
     .map((syllable, index) => {
       const sound = syllable.slice(0, -1).replace('u:', 'ü')
-      return (index > 0 && /^[aeo]/.test(sound) ? "'" : '') + markTone(sound, Number(syllable.slice(-1)))
+      return (index > 0 && /^[aeo]/.test(sound) ? "'" : '') + withTone(sound, Number(syllable.slice(-1)))
     })
     .join('')

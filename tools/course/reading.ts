@@ -1,4 +1,4 @@
-import { NEUTRAL, syllablesOf, withoutPunctuation } from '../../src/models/pinyin'
+import { NEUTRAL, TONE_MARKS, syllablesOf, withoutPunctuation } from '../../src/models/pinyin'
 import { check } from './sourceFile'
 
 const OWN_TONES: Record<string, number> = { 一: 1, 不: 4 }
@@ -11,7 +11,7 @@ export const numberedReading = (segment: string, token: string): string => {
     `"${token}" is not pinyin with tone marks`,
   )
   check(
-    syllables.every(({ text }) => (text.normalize('NFD').match(/[\u0300\u0301\u0304\u030C]/g) ?? []).length <= 1),
+    syllables.every(({ text }) => (text.normalize('NFD').match(TONE_MARKS) ?? []).length <= 1),
     `"${token}" has two tone marks in a syllable; is an apostrophe missing?`,
   )
   const parts = syllables.flatMap(({ sound, tone, erhua }) => [
