@@ -15,11 +15,14 @@ export const RECIPE = {
     tokenizer: '77a02c8e164413299b4b4c403b14f8e0e1c1b727db4d46a09d6327b861060a34',
     voice: '5dde6e1c9c4f12c8b327bc29c0cee361a23b52b952c04636858ba637ec66e640',
   },
-  lengths: { speed: 0.95, keptAtEnd: 3, pauseUnits: 6, leadPauseUnits: 8 },
+  lengths: { speed: 0.95, keptAtEnd: 3, pauseUnits: 10, leadPauseUnits: 8, risingEndUnits: 3 },
+  pause: { afterMs: 25, beforeMs: 12.5, fallMs: 75, riseMs: 37.5, energy: -8, voicelessFrom: 0.7 },
   span: { earliestOnsetMs: 100, longestEndingMs: 200, loudPercentile: 0.9, energyDrop: 3.5 },
   pitch: {
     centreHz: 235,
     voicedAboveHz: 118,
+    endingVoicedAboveHz: 60,
+    endingOverrunMs: 75,
     smoothingMs: 15,
     placesAfterVoiceless: [0.1, 0.5, 0.9],
     placesAfterVoiced: [0.25, 0.58, 0.92],
@@ -39,7 +42,7 @@ export const INTONATION: {
   driftSteps: number
 } = {
   withinClause: { 1: [3.5, 3.5, 3.5], 2: [-2.5, -1, 3], 3: [-3.5, -6, -6], 4: [5, 2.5, -2] },
-  endingClause: { 1: [3.5, 3.5, 4], 2: [-2.5, 0, 5], 3: [-5, -7.5, -5.5], 4: [6, 2, -4.5] },
+  endingClause: { 1: [3.5, 3.5, 4], 2: [-2.5, -1.5, 5], 3: [-5, -9, -5.5], 4: [6, 2, -4.5] },
   neutralAfter: { 1: [0, -2, -3], 2: [1.5, -1, -2], 3: [-2, 0, 1], 4: [-4, -4.5, -5], 5: [-2.5, -3.5, -4] },
   questionParticle: [1, 1.5, 2],
   scale: 0.9,

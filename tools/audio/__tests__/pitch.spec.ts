@@ -1,3 +1,4 @@
+import { withPauses } from '../speech/pauses'
 import { pitchCurve } from '../speech/pitchCurve'
 import { phraseStart, tokenLengths, toneSpans } from '../speech/timing'
 import { frameAt } from '../units'
@@ -75,6 +76,16 @@ describe('the pitch curve', () => {
     expect(question(-1).middle).toBeGreaterThan(1)
   })
 
+  it("finishes a last rise where the model's own pitch sinks", () => {
+    const { script, lengths, energy, modelPitch } = speak('茶', 'chá.')
+    const spans = toneSpans(script, lengths, energy)
+    const last = frameAt(spans[0]?.end ?? 0)
+    modelPitch.set([96, 30], last)
+    const curve = pitchCurve(spans, modelPitch, 0)
+    expect(curve[last]).toBeGreaterThan(280)
+    expect(curve[last + 1]).toBe(0)
+  })
+
   it('leaves the lead sentence and voiceless frames to the model', () => {
     const { script, lengths, energy, modelPitch } = speak('谢谢', 'xièxie.')
     const quietest = (script.leadStop ?? 0) * TOKEN_UNITS * 2 + 1
@@ -90,6 +101,27 @@ describe('the pitch curve', () => {
 })
 
 describe('timing', () => {
+  it('silences a comma, and nothing else', () => {
+    const { script, lengths, energy, modelPitch } = speak('好 我们 明天 见', 'hǎo, wǒmen míngtiān jiàn.')
+    const comma = script.tokens.indexOf(',')
+    lengths[comma] = 11
+    const paused = withPauses(script, lengths, { pitch: modelPitch, energy })
+    const from = comma * TOKEN_UNITS * 2
+    const to = from + 22
+    expect(new Set(paused.energy.subarray(from + 7, to - 3))).toEqual(new Set([-8]))
+    expect(new Set(paused.pitch.subarray(from + 7, to - 3))).toEqual(new Set([0]))
+    expect(new Set([...paused.energy.subarray(0, from), ...paused.energy.subarray(to)])).toEqual(new Set([5]))
+  })
+
+  it.each([
+    ['táng', 3],
+    ['tǎng', 3],
+    ['tàng', 0],
+  ])('gives a last %s %i more units', (pinyin, more) => {
+    const { script, lengths } = speak('字', `${pinyin}.`)
+    expect(tokenLengths(script, lengths, lengths).at(-4)).toBe(TOKEN_UNITS + more)
+  })
+
   it('lengthens a pause, and keeps both ends at natural speed', () => {
     const { script, lengths } = speak('好 我们 明天 见', 'hǎo, wǒmen míngtiān jiàn.')
     const chosen = [...tokenLengths(script, lengths, new Float32Array(lengths.length).fill(2))]

@@ -44,12 +44,20 @@ const smoothed = (points: Point[], ms: number): number => {
   return sum / weights
 }
 
+// The model's pitch sinks as a clause dies away, while there is still voice: left in, it would undo a rise.
+const isInEnding = ({ start, end, syllable }: Span, ms: number): boolean =>
+  syllable.endsClause && ms >= (start + end) / 2 && ms < end + RECIPE.pitch.endingOverrunMs
+
 /** The model's pitch in Hz, with ours in its place from `fromMs` on, wherever there is voice. */
 export const pitchCurve = (spans: Span[], modelPitch: Float32Array, fromMs: number): Float32Array => {
-  const { centreHz, voicedAboveHz } = RECIPE.pitch
+  const { centreHz, voicedAboveHz, endingVoicedAboveHz } = RECIPE.pitch
   const points = spans.flatMap((span, index) => [...pointsOf(span), ...holdsBetween(span, spans[index + 1])])
+  const oursAt = (ms: number): number => centreHz * 2 ** (smoothed(points, ms) / SEMITONES_IN_OCTAVE)
   return modelPitch.map((hertz, frame) => {
     const ms = frame * FRAME_MS
-    return ms >= fromMs && hertz > voicedAboveHz ? centreHz * 2 ** (smoothed(points, ms) / SEMITONES_IN_OCTAVE) : hertz
+    if (spans.some(span => isInEnding(span, ms))) {
+      return hertz > endingVoicedAboveHz ? oursAt(ms) : 0
+    }
+    return ms >= fromMs && hertz > voicedAboveHz ? oursAt(ms) : hertz
   })
 }

@@ -1,12 +1,20 @@
 import type { Phrase } from '../../../src/models/course'
-import { withoutPunctuation } from '../../../src/models/pinyin'
+import { type Tone, withoutPunctuation } from '../../../src/models/pinyin'
 import { type SpokenWord, spokenWords } from '../../../src/models/toneChange'
 import { LEAD } from '../recipe'
 import { pitchTargets } from './intonation'
 import { spell } from './phonemes'
 
 /** `first`, `voiced` and `last` are indexes into the script's tokens. */
-export type ScriptSyllable = { first: number; voiced: number; last: number; endsClause: boolean; targets: number[] }
+export type ScriptSyllable = {
+  first: number
+  voiced: number
+  last: number
+  tone: Tone
+  endsClause: boolean
+  /** The three pitches, in semitones. */
+  targets: number[]
+}
 
 /** All that the voice is told about a phrase. */
 export type Script = {
@@ -35,7 +43,13 @@ const spellAfter = (opening: string, words: SpokenWord[]): Spelt => {
       const first = tokens.length
       tokens += phonemes
       const endsClause = word.punctuation !== '' && syllable === word.syllables.at(-1)
-      syllables.push({ first, voiced: first + voiceless, last: tokens.length - 1, endsClause })
+      syllables.push({
+        first,
+        voiced: first + voiceless,
+        last: tokens.length - 1,
+        tone: syllable.spokenTone,
+        endsClause,
+      })
     }
     tokens += word.punctuation
   }

@@ -7,13 +7,23 @@ export type Span = { start: number; end: number; syllable: ScriptSyllable }
 
 const PUNCTUATION = /[,.!?;:]/
 
+// These must turn and rise before the voice stops, which takes longer than the model gives them.
+const endsRising = ({ endsClause, tone }: ScriptSyllable): boolean => endsClause && (tone === 2 || tone === 3)
+
 /** Each token's length in units, from the model's at the recipe's speed and at its own. */
-export const tokenLengths = ({ tokens, leadStop }: Script, slowed: Float32Array, natural: Float32Array): Float32Array =>
+export const tokenLengths = (
+  { tokens, leadStop, syllables }: Script,
+  slowed: Float32Array,
+  natural: Float32Array,
+): Float32Array =>
   slowed.map((length, index) => {
-    const { keptAtEnd, pauseUnits, leadPauseUnits } = RECIPE.lengths
+    const { keptAtEnd, pauseUnits, leadPauseUnits, risingEndUnits } = RECIPE.lengths
     // Shortening the ends can eat a syllable, and stretching them adds noise.
     if (index === 0 || index >= tokens.length - keptAtEnd) {
       return natural[index] ?? length
+    }
+    if (syllables.some(syllable => endsRising(syllable) && index === syllable.last - 1)) {
+      return length + risingEndUnits
     }
     if (index === leadStop) {
       return length + leadPauseUnits
@@ -21,7 +31,7 @@ export const tokenLengths = ({ tokens, leadStop }: Script, slowed: Float32Array,
     return PUNCTUATION.test(tokens.charAt(index)) ? length + pauseUnits : length
   })
 
-const startOf = (lengths: Float32Array, token: number): number =>
+export const startOf = (lengths: Float32Array, token: number): number =>
   lengths.subarray(0, Math.max(token, 0)).reduce((sum, length) => sum + length, 0) * UNIT_MS
 
 // The model sounds each token ahead of its place.

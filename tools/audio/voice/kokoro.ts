@@ -3,6 +3,7 @@ import { onnx } from 'onnx-proto'
 import { InferenceSession, Tensor } from 'onnxruntime-node'
 
 import { RECIPE } from '../recipe'
+import { withPauses } from '../speech/pauses'
 import { pitchCurve } from '../speech/pitchCurve'
 import type { Script } from '../speech/script'
 import { phraseStart, tokenLengths, toneSpans } from '../speech/timing'
@@ -58,10 +59,15 @@ export const loadVoice = async (): Promise<Voice> => {
 
     const lengths = tokenLengths(script, await lengthsAt(RECIPE.lengths.speed), await lengthsAt(1))
     const encoded = await encoder.run({ ...text, [LENGTHS]: new Tensor(lengths, shape) })
-    const energy = floatsOf(encoded, ENERGY)
+    const natural = { pitch: floatsOf(encoded, PITCH), energy: floatsOf(encoded, ENERGY) }
+    const { pitch, energy } = withPauses(script, lengths, natural)
     const start = phraseStart(script, lengths, energy)
-    const pitch = pitchCurve(toneSpans(script, lengths, energy), floatsOf(encoded, PITCH), start)
-    const decoded = await decoder.run({ ...encoded, [PITCH]: new Tensor(pitch, outputOf(encoded, PITCH).dims), style })
+    const decoded = await decoder.run({
+      [FEATURES]: outputOf(encoded, FEATURES),
+      [PITCH]: new Tensor(pitchCurve(toneSpans(script, lengths, energy), pitch, start), outputOf(encoded, PITCH).dims),
+      [ENERGY]: new Tensor(energy, outputOf(encoded, ENERGY).dims),
+      style,
+    })
     return cutAt(floatsOf(decoded, WAVEFORM), start)
   }
 }
