@@ -18,7 +18,7 @@ const routeZones = readdirSync('src/routes').map(route => ({
 }))
 
 export default defineConfig([
-  globalIgnores(['android', 'ios', 'dist', 'build', 'coverage', '**/.cache', 'test-results']),
+  globalIgnores(['android', 'ios', 'dist', 'lib', 'build', 'coverage', '**/.cache', 'test-results']),
   js.configs.recommended,
   plugins.stylistic,
   plugins.importX,
@@ -32,19 +32,24 @@ export default defineConfig([
   ...configs.react.typescript,
   prettier,
   {
+    files: ['**/*.{js,mjs,ts,tsx,mts}'],
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: { react: { version: '19.2' } },
     rules: {
+      'consistent-return': 'off',
       curly: ['error', 'all'],
       'default-case': 'off',
       'func-style': ['error', 'expression'],
       'no-console': 'error',
-      'no-magic-numbers': ['error', { ignore: [-1, 0, 1, 2, 3, 4, 100], ignoreArrayIndexes: true }],
+      'no-magic-numbers': ['error', { ignore: [-2, -1, 0, 1, 2, 3, 4, 100], ignoreArrayIndexes: true }],
       'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['draft'] }],
       'no-void': ['error', { allowAsStatement: true }],
       'import-x/extensions': ['error', 'never', { json: 'always', svg: 'always' }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-named-as-default': 'off',
+      // Icons are compiled into the app, so their package is needed only to build it.
+      'import-x/no-extraneous-dependencies': ['error', { devDependencies: false, whitelist: ['lucide-static'] }],
+      'import-x/no-relative-packages': 'off',
       'import-x/no-rename-default': 'off',
       'import-x/no-restricted-paths': ['error', { zones: [...layerZones, ...routeZones] }],
       'import-x/order': 'off',
@@ -52,6 +57,7 @@ export default defineConfig([
       'react/function-component-definition': ['error', { namedComponents: 'arrow-function' }],
       'react/jsx-key': 'error',
       'react/jsx-no-useless-fragment': ['error', { allowExpressions: true }],
+      'react/jsx-props-no-spreading': 'off',
       'react/react-in-jsx-scope': 'off',
       'react/require-default-props': 'off',
     },
@@ -62,6 +68,7 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-unnecessary-condition': 'error',
@@ -70,7 +77,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['tools/**', 'bench/**', 'e2e/**', '*.*'],
+    files: ['tools/**', 'bench/**', 'e2e/**', '*.{js,mjs,ts,mts}'],
     rules: {
       'no-await-in-loop': 'off',
       'no-console': 'off',

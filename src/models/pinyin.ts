@@ -20,7 +20,10 @@ const UNMARKED = new Map(
 export const TONE_MARKS = /[\u0300\u0301\u0304\u030C]/g
 const VOWEL = `[${Object.entries(MARKED).flat().join('')}]`
 // An n, g or r before a vowel opens the next syllable; otherwise pinyin writes an apostrophe.
-const SYLLABLE = new RegExp(`['-]?(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?${VOWEL}+(?:ng?(?!${VOWEL}))?(?:r(?!${VOWEL}))?`, 'gi')
+const SYLLABLE = new RegExp(
+  `['-]?(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?${VOWEL}+(?:ng?(?!${VOWEL}))?(?:r(?!${VOWEL}))?`,
+  'gi',
+)
 
 const readSyllable = (text: string): Syllable => {
   const signs = [...text.toLowerCase().replace(/['-]/, '')]

@@ -42,6 +42,6 @@ export const entryFor = (cedict: Cedict, word: string, reading: string): DictEnt
   if (matches[0]) {
     return { ...matches[0], glosses: matches.flatMap(entry => entry.glosses) }
   }
-  const stem = reading.endsWith(' r5') ? entryFor(cedict, word.slice(0, -1), reading.slice(0, -3)) : undefined
+  const stem = reading.endsWith(' r5') ? entryFor(cedict, word.slice(0, -1), reading.replace(/ r5$/, '')) : undefined
   return stem && { ...stem, traditional: `${stem.traditional}兒` }
 }

@@ -1,0 +1,49 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#0f1c47" />
+    <meta name="color-scheme" content="light dark" />
+    <title>HSK Phrases</title>
+    <link rel="icon" href="/assets/images/mark.svg" />
+    <style>
+      @font-face {
+        font-family: SourceSans3-Regular;
+        src: url(/fonts/SourceSans3-Regular.ttf);
+      }
+      @font-face {
+        font-family: SourceSans3-SemiBold;
+        src: url(/fonts/SourceSans3-SemiBold.ttf);
+      }
+      @font-face {
+        font-family: NotoSansSC-Regular;
+        src: url(/fonts/NotoSansSC-Regular.ttf);
+      }
+      @font-face {
+        font-family: NotoSansSC-Medium;
+        src: url(/fonts/NotoSansSC-Medium.ttf);
+      }
+      html,
+      body,
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+        min-width: 0;
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #0f1c47;
+      }
+      [data-testid='card-hanzi'],
+      [data-testid='card-english'] {
+        text-wrap: balance;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/src/index.web.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,57 @@
+import once from 'lodash/once'
+import { type ReactElement, useEffect } from 'react'
+import { useColorScheme } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context'
+import { Provider } from 'react-redux'
+import { ThemeProvider } from 'styled-components/native'
+
+import pack from '../assets/content/pack.json'
+import CrashBoundary from './components/CrashBoundary'
+import Notice from './components/Notice'
+import StorageGate from './components/StorageGate'
+import Toasts from './components/Toasts'
+import { DARK_THEME, LIGHT_THEME } from './constants/theme'
+import { labels } from './constants/wording'
+import Navigator from './navigation/Navigator'
+import { loadCourse } from './services/course'
+import { watchReducedMotion } from './services/reducedMotion'
+import { type KeyValueStorage, deviceStorage } from './services/storage'
+import { type AppStore, createStore } from './store/createStore'
+
+/** Undefined if the pack is corrupt, in which case the saved progress is not even read. */
+export const openStore = (content: unknown, storage: KeyValueStorage): AppStore | undefined => {
+  const course = loadCourse(content)
+  return course && createStore(course, storage)
+}
+
+// Android remounts the app without ending its process, and two stores would write over each other.
+const deviceStore = once(() => openStore(pack, deviceStorage))
+
+export const AppWith = ({ store }: { store: AppStore | undefined }): ReactElement => {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
+  useEffect(() => watchReducedMotion(), [])
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.band }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider theme={theme}>
+          {store ? (
+            <Provider store={store}>
+              <StorageGate>
+                <CrashBoundary>{hasRecovered => <Navigator atHome={hasRecovered} />}</CrashBoundary>
+              </StorageGate>
+              <Toasts />
+            </Provider>
+          ) : (
+            <Notice message={labels.notices.corruptPack} />
+          )}
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const App = (): ReactElement => <AppWith store={deviceStore()} />
+
+export default App

@@ -1,0 +1,39 @@
+import Cross from 'lucide-static/icons/x.svg'
+import type { ReactElement, ReactNode } from 'react'
+import styled from 'styled-components/native'
+
+import { SPACE } from '../constants/theme/spacings'
+import { fill, labels } from '../constants/wording'
+import Bar from './Bar'
+import IconButton from './IconButton'
+import TopBar from './TopBar'
+import { Body, Capitals } from './text/Latin'
+
+const Title = styled(Capitals)`
+  flex: 1;
+`
+
+const Position = styled(Body)`
+  flex-shrink: 0;
+  padding: 0 ${SPACE.sm}px;
+`
+
+type ExerciseBarProps = { title: string; done: number; total: number; onClose: () => void; children?: ReactNode }
+
+const ExerciseBar = ({ title, done, total, onClose, children }: ExerciseBarProps): ReactElement => (
+  <>
+    <TopBar ground='page'>
+      <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onClose} />
+      <Title role='heading' $color='primary' numberOfLines={1}>
+        {title}
+      </Title>
+      <Position testID='position' $color='textMuted' aria-live='polite'>
+        {fill(labels.common.position, { current: done + 1, total })}
+      </Position>
+      {children}
+    </TopBar>
+    <Bar thin done={done} total={total} />
+  </>
+)
+
+export default ExerciseBar

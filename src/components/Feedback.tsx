@@ -1,0 +1,35 @@
+import { type ReactElement, useEffect } from 'react'
+import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native'
+
+import { labels } from '../constants/wording'
+import type { Phrase } from '../models/course'
+import Entrance from './Entrance'
+import PhrasePanel from './PhrasePanel'
+import Verdict from './Verdict'
+import { Stack } from './layout'
+
+const MOST_OF_SCREEN = 0.3
+
+type FeedbackProps = { right: boolean; phrase: Phrase; onPlay: () => void }
+
+/** What the coloured sheet shows once a question or a puzzle is graded. */
+const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
+  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(right ? labels.common.right : labels.common.wrong),
+    [right],
+  )
+
+  return (
+    <Entrance>
+      <ScrollView style={{ maxHeight }}>
+        <Stack role='status'>
+          <Verdict right={right} />
+          <PhrasePanel phrase={phrase} onPlay={onPlay} />
+        </Stack>
+      </ScrollView>
+    </Entrance>
+  )
+}
+
+export default Feedback

@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { type ReactElement, type ReactNode, use } from 'react'
+import { Platform, ScrollView, type ScrollViewProps } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import styled from 'styled-components/native'
+
+import { color } from '../constants/theme'
+import type { ColorRole } from '../constants/theme/colors'
+import { RADIUS, SIZE, SPACE } from '../constants/theme/spacings'
+import { Column } from './layout'
+
+export const PAGE_SCROLL: ScrollViewProps = {
+  contentContainerStyle: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: SIZE.column,
+    alignSelf: 'center',
+    padding: SPACE.md,
+    gap: SPACE.xs,
+  },
+  // A page with nothing to press must still scroll from the keyboard.
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+}
+
+const Ground = styled.View`
+  flex: 1;
+  background-color: ${color('page')};
+`
+
+const Middle = styled.View`
+  flex: 1;
+  overflow: hidden;
+`
+
+const Foot = styled.View<{ $tint?: ColorRole }>`
+  background-color: ${({ theme, $tint = 'page' }) => theme.colors[$tint]};
+  border-top-left-radius: ${RADIUS.sheet}px;
+  border-top-right-radius: ${RADIUS.sheet}px;
+`
+
+const Actions = styled(Column)`
+  gap: ${SPACE.xs}px;
+  padding: ${SPACE.sm}px ${SPACE.md}px;
+`
+
+type PageProps = {
+  header?: ReactNode
+  /** Stays under the thumb while the page scrolls. */
+  footer?: ReactNode
+  footerTint?: ColorRole
+  /** The children are a list that scrolls itself. */
+  isList?: boolean
+  /** The page goes back to its top when this changes. */
+  scrollKey?: string | number
+  children: ReactNode
+}
+
+const Page = ({ header, footer, footerTint, isList, scrollKey, children }: PageProps): ReactElement => {
+  const insets = useSafeAreaInsets()
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right }
+  return (
+    <Ground>
+      {header}
+      <Middle style={[sides, !header && { paddingTop: insets.top }]}>
+        {isList ? (
+          children
+        ) : (
+          <ScrollView key={scrollKey} {...PAGE_SCROLL}>
+            {children}
+          </ScrollView>
+        )}
+      </Middle>
+      <Foot $tint={footerTint} style={[sides, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
+        {Boolean(footer) && <Actions>{footer}</Actions>}
+      </Foot>
+    </Ground>
+  )
+}
+
+export default Page

@@ -1,0 +1,28 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
+
+import { Stack } from './layout'
+
+const REPEAT_MS = 250
+
+type RepeatGuardProps = {
+  /** Changes whenever other buttons take the place of these. */
+  step: string
+  children: ReactNode
+}
+
+/** Keeps the second half of a double tap from pressing whatever appears under the finger. */
+const RepeatGuard = ({ step, children }: RepeatGuardProps): ReactElement => {
+  const [settledStep, setSettledStep] = useState<string>()
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStep(step), REPEAT_MS)
+    return () => {
+      clearTimeout(timer)
+      setSettledStep(undefined)
+    }
+  }, [step])
+
+  return <Stack style={{ pointerEvents: settledStep === step ? 'auto' : 'none' }}>{children}</Stack>
+}
+
+export default RepeatGuard

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react'
+
+import { fill, labels } from '../constants/wording'
+import { type Score, scorePercent } from '../models/quiz'
+import Bar from './Bar'
+import { Panel } from './layout'
+import { Figure, Lead } from './text/Latin'
+
+const ScorePanel = ({ score }: { score: Score }): ReactElement => (
+  <Panel>
+    <Figure $centered>{fill(labels.common.percent, { percent: scorePercent(score) })}</Figure>
+    <Lead $centered>{fill(labels.common.score, { correct: score.correct, total: score.total })}</Lead>
+    <Bar done={score.correct} total={score.total} />
+  </Panel>
+)
+
+export default ScorePanel

@@ -1,0 +1,76 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
+import { AccessibilityInfo } from 'react-native'
+import styled from 'styled-components/native'
+
+import { RADIUS, SIZE, SPACE } from '../../constants/theme/spacings'
+import { labels } from '../../constants/wording'
+import type { Phrase } from '../../models/course'
+import { wordsOf } from '../../models/words'
+import { useAppSelector } from '../../store/hooks'
+import { selectCourse } from '../../store/selectors'
+import PlayButton from '../PlayButton'
+import WordMeaning from '../WordMeaning'
+import { heroSize } from '../text/Hanzi'
+import { Caption, Lead } from '../text/Latin'
+import CardWord from './CardWord'
+import { FaceMiddle, face } from './Face'
+
+const Back = styled.View`
+  ${face}
+`
+
+const Words = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: center;
+  row-gap: ${SPACE.xs}px;
+`
+
+// Keeps its height, so that the words do not move under the finger.
+const Gloss = styled.View<{ $open: boolean }>`
+  min-height: ${SIZE.play + SPACE.md}px;
+  padding: ${SPACE.xs}px;
+  justify-content: center;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${({ theme, $open }) => ($open ? theme.colors.highlightSoft : 'transparent')};
+`
+
+type CardBackProps = { phrase: Phrase; tag: ReactNode; note: string | undefined; onPlay: () => void }
+
+const CardBack = ({ phrase, tag, note, onPlay }: CardBackProps): ReactElement => {
+  const { dictionary } = useAppSelector(selectCourse)
+  const [selectedStart, setSelectedStart] = useState<number>()
+  const words = wordsOf(phrase, dictionary)
+  const selected = words.find(word => word.start === selectedStart)
+  useEffect(() => AccessibilityInfo.announceForAccessibility(phrase.english), [phrase])
+
+  return (
+    <Back testID='card'>
+      {tag}
+      <FaceMiddle $gap='md'>
+        <Words>
+          {words.map(word => (
+            <CardWord
+              key={word.start}
+              word={word}
+              size={heroSize(phrase.hanzi) === 'short' ? 'medium' : 'word'}
+              selected={word === selected}
+              onPress={() => setSelectedStart(word === selected ? undefined : word.start)}
+            />
+          ))}
+        </Words>
+        <Lead testID='card-english' $centered>
+          {phrase.english}
+        </Lead>
+        <Gloss $open={selected !== undefined} aria-live='polite'>
+          {selected ? <WordMeaning centered word={selected} /> : <Caption $centered>{labels.deck.tapWord}</Caption>}
+          {selected && !selected.entry && <Caption $centered>{labels.word.noGloss}</Caption>}
+        </Gloss>
+      </FaceMiddle>
+      <PlayButton onPress={onPlay} />
+      <Caption $centered>{note ?? '\u00A0'}</Caption>
+    </Back>
+  )
+}
+
+export default CardBack

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react'
+
+import { labels } from '../../constants/wording'
+import { useKeys } from '../../hooks/useKeys'
+import { usePhraseSound } from '../../hooks/usePhraseSound'
+import type { Card } from '../../models/deck'
+import CardBack from './CardBack'
+import CardFront from './CardFront'
+import CardTag from './CardTag'
+import Flip from './Flip'
+import Swipe from './Swipe'
+
+type FlashcardProps = {
+  card: Card
+  graded: boolean
+  flipped: boolean
+  onFlip: () => void
+  onAnswer: (knew: boolean) => void
+}
+
+/** Mount one for each turn, so that the next card starts face down. */
+const Flashcard = ({ card: { phrase, record }, graded, flipped, onFlip, onAnswer }: FlashcardProps): ReactElement => {
+  const play = usePhraseSound(phrase, true)
+  useKeys({ r: play })
+  const box = record?.box ?? 0
+  const tag = <CardTag box={box} graded={graded} />
+
+  return (
+    <Flip
+      flipped={flipped}
+      front={<CardFront hanzi={phrase.hanzi} tag={tag} onFlip={onFlip} onPlay={play} />}
+      back={
+        <Swipe onSwipe={onAnswer}>
+          <CardBack
+            phrase={phrase}
+            tag={tag}
+            note={graded && box === 0 ? labels.deck.newNote : undefined}
+            onPlay={play}
+          />
+        </Swipe>
+      }
+    />
+  )
+}
+
+export default Flashcard

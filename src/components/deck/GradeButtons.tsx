@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+
+import { fill, labels } from '../../constants/wording'
+import { INTERVAL_DAYS, boxAfter } from '../../models/boxes'
+import type { Card } from '../../models/deck'
+import Button from '../Button'
+import { Fill, Row } from '../layout'
+
+type GradeButtonsProps = { card: Card; graded: boolean; onAnswer: (knew: boolean) => void }
+
+// Side by side at any text size, as they match the swipe's two directions.
+const GradeButtons = ({ card, graded, onAnswer }: GradeButtonsProps): ReactElement => (
+  <Row $gap='xs' style={{ alignItems: 'stretch' }}>
+    {[false, true].map(knew => {
+      const grade = knew ? labels.deck.knewIt : labels.deck.again
+      const days = INTERVAL_DAYS[boxAfter(card.record, knew)]
+      return (
+        <Fill key={grade}>
+          <Button
+            look={knew ? 'right' : 'wrong'}
+            label={grade}
+            detail={graded ? fill(labels.deck.interval, { days }) : undefined}
+            spokenLabel={graded ? fill(labels.deck.gradeSpoken, { grade, days }) : undefined}
+            onPress={() => onAnswer(knew)}
+          />
+        </Fill>
+      )
+    })}
+  </Row>
+)
+
+export default GradeButtons

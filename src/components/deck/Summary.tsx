@@ -1,0 +1,90 @@
+import Cross from 'lucide-static/icons/x.svg'
+import type { ReactElement, ReactNode } from 'react'
+
+import { fill, labels } from '../../constants/wording'
+import { answeredCount, missedCards } from '../../models/deck'
+import type { Study } from '../../models/study'
+import Button, { type ButtonProps } from '../Button'
+import ButtonRow from '../ButtonRow'
+import IconButton from '../IconButton'
+import Page from '../Page'
+import RepeatGuard from '../RepeatGuard'
+import TopBar from '../TopBar'
+import { Fill, Panel, Row } from '../layout'
+import { Hanzi } from '../text/Hanzi'
+import { Body, Figure, Heading, SectionTitle, Strong } from '../text/Latin'
+import MissedPhrase from './MissedPhrase'
+
+export type NextStep = ButtonProps & { reason?: string }
+
+type SummaryProps = {
+  study: Study
+  nextStep: NextStep | undefined
+  undoButton: ReactNode
+  onLookAgain: () => void
+  onDone: () => void
+}
+
+const Summary = ({ study, nextStep, undoButton, onLookAgain, onDone }: SummaryProps): ReactElement => {
+  const { deck, hasLookedAgain } = study
+  const missed = missedCards(deck)
+  const known = answeredCount(deck) - missed.length
+  const lookAgain: ButtonProps | undefined =
+    deck.graded && missed.length > 0 && !hasLookedAgain
+      ? {
+          label: labels.summary.lookAgain,
+          detail: fill(labels.summary.lookAgainDetail, { count: missed.length }),
+          onPress: onLookAgain,
+        }
+      : undefined
+  const [main, ...others] = [lookAgain, nextStep, { label: labels.common.done, onPress: onDone }].filter(step => !!step)
+  const button = (step: ButtonProps | undefined, look: 'primary' | 'outline'): ReactNode =>
+    step && <Button key={step.label} look={look} label={step.label} detail={step.detail} onPress={step.onPress} />
+  const tally = (count: number, label: string, role: 'right' | 'wrong'): ReactElement => (
+    <Fill accessible $gap='xxs' testID={`tally-${role}`}>
+      <Figure $color={role} $centered>
+        {count}
+      </Figure>
+      <Body $centered>{label}</Body>
+    </Fill>
+  )
+
+  return (
+    <Page
+      header={
+        <TopBar ground='page'>
+          <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onDone} />
+          <Fill>
+            <Heading $centered>{deck.closed ? labels.summary.closed : labels.summary.finished}</Heading>
+          </Fill>
+          {undoButton}
+        </TopBar>
+      }
+      footer={
+        <RepeatGuard step='summary'>
+          {button(main, 'primary')}
+          {others.length > 0 && <ButtonRow>{others.map(step => button(step, 'outline'))}</ButtonRow>}
+        </RepeatGuard>
+      }
+    >
+      <Panel $gap='md'>
+        <Hanzi aria-hidden $size='medium' $centered>
+          {known > missed.length ? labels.summary.cheer : labels.summary.encourage}
+        </Hanzi>
+        <Row>
+          {tally(known, labels.summary.known, 'right')}
+          {tally(missed.length, labels.deck.again, 'wrong')}
+        </Row>
+        {nextStep?.reason !== undefined && <Strong $centered>{nextStep.reason}</Strong>}
+      </Panel>
+      {missed.length > 0 && (
+        <SectionTitle>{hasLookedAgain ? labels.summary.lookedAgain : labels.summary.missed}</SectionTitle>
+      )}
+      {missed.map(({ phrase }) => (
+        <MissedPhrase key={phrase.id} phrase={phrase} />
+      ))}
+    </Page>
+  )
+}
+
+export default Summary

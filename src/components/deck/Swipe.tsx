@@ -1,0 +1,82 @@
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { Animated, useWindowDimensions } from 'react-native'
+import { PanGestureHandler, type PanGestureHandlerStateChangeEvent, State } from 'react-native-gesture-handler'
+import styled from 'styled-components/native'
+
+import { RADIUS, SPACE } from '../../constants/theme/spacings'
+import { labels } from '../../constants/wording'
+import { prefersReducedMotion } from '../../services/reducedMotion'
+import { NATIVE_DRIVER, springToRest, throwTo } from '../motion'
+import { Capitals } from '../text/Latin'
+
+const START_DISTANCE = 12
+const GRADE_DISTANCE = 96
+const SHORTEST_FLICK = 32
+/** A flick counts as far as it would travel in this time. */
+const COAST_SECONDS = 0.12
+const LEAVE_MS = 120
+
+const Stamp = styled(Animated.View)<{ $knew: boolean }>`
+  position: absolute;
+  top: ${SPACE.sm}px;
+  ${({ $knew }) => ($knew ? 'left' : 'right')}: ${SPACE.sm}px;
+  padding: ${SPACE.xs}px ${SPACE.lg}px;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ theme, $knew }) => theme.colors[$knew ? 'right' : 'wrong']};
+  pointer-events: none;
+`
+
+type SwipeProps = { onSwipe: (knew: boolean) => void; children: ReactNode }
+
+/** Right is "Knew it" and left is "Again". The drag runs on the native driver. */
+const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
+  const { width } = useWindowDimensions()
+  const [shift] = useState(() => new Animated.Value(0))
+  const [follow] = useState(() => Animated.event([{ nativeEvent: { translationX: shift } }], NATIVE_DRIVER))
+  const [isDragged, setIsDragged] = useState(false)
+
+  const settle = ({ nativeEvent: { state, translationX, velocityX } }: PanGestureHandlerStateChangeEvent): void => {
+    const side = Math.sign(translationX)
+    const reach = side * (translationX + velocityX * COAST_SECONDS)
+    setIsDragged(state === State.ACTIVE)
+    if (state === State.END && Math.abs(translationX) >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
+      throwTo(shift, side * width, LEAVE_MS, () => onSwipe(side > 0))
+    } else if (state === State.END || state === State.CANCELLED) {
+      springToRest(shift)
+    }
+  }
+
+  const tilt = prefersReducedMotion() ? ['0deg', '0deg'] : ['-12deg', '12deg']
+  const rotate = shift.interpolate({ inputRange: [-width, width], outputRange: tilt })
+  const stamp = (knew: boolean): ReactElement => {
+    const opacity = shift.interpolate({
+      inputRange: [-GRADE_DISTANCE, 0, GRADE_DISTANCE],
+      outputRange: knew ? [0, 0, 1] : [1, 0, 0],
+      extrapolate: 'clamp',
+    })
+    return (
+      <Stamp aria-hidden $knew={knew} style={{ opacity }}>
+        <Capitals $color='card'>{knew ? labels.deck.knewIt : labels.deck.again}</Capitals>
+      </Stamp>
+    )
+  }
+
+  return (
+    <PanGestureHandler
+      testID='swipe'
+      activeOffsetX={[-START_DISTANCE, START_DISTANCE]}
+      failOffsetY={[-2 * START_DISTANCE, 2 * START_DISTANCE]}
+      touchAction='pan-y'
+      onGestureEvent={follow}
+      onHandlerStateChange={settle}
+    >
+      <Animated.View style={{ flexGrow: 1, transform: [{ translateX: shift }, { rotate }] }}>
+        {children}
+        {isDragged && stamp(true)}
+        {isDragged && stamp(false)}
+      </Animated.View>
+    </PanGestureHandler>
+  )
+}
+
+export default Swipe

@@ -1,0 +1,55 @@
+import styled from 'styled-components/native'
+
+import { FONTS, FONT_SIZES, LINE_HEIGHTS, SCALE_LIMITS } from '../../constants/theme/fonts'
+import { SPACE } from '../../constants/theme/spacings'
+import { type TextLook, textStyle } from './textStyle'
+
+export const BaseText = styled.Text<TextLook>`
+  color: ${({ theme, $color = 'text' }) => theme.colors[$color]};
+  text-align: ${({ $centered }) => ($centered ? 'center' : 'left')};
+  flex-shrink: 1;
+`
+
+export const Body = styled(BaseText)`
+  ${textStyle(FONTS.regular, FONT_SIZES.body, LINE_HEIGHTS.normal)}
+`
+
+export const Strong = styled(BaseText)`
+  ${textStyle(FONTS.bold, FONT_SIZES.body, LINE_HEIGHTS.normal)}
+`
+
+export const Capitals = styled(BaseText)`
+  ${textStyle(FONTS.bold, FONT_SIZES.body, LINE_HEIGHTS.tight)}
+  text-transform: uppercase;
+  letter-spacing: 0.5px;
+`
+
+export const Caption = styled(BaseText).attrs<TextLook>(({ $color = 'textMuted' }) => ({ $color }))`
+  ${textStyle(FONTS.regular, FONT_SIZES.caption, LINE_HEIGHTS.tight)}
+`
+
+/** For fixed spaces: tab labels, badges and chart axes. */
+export const Fine = styled(BaseText).attrs({ maxFontSizeMultiplier: SCALE_LIMITS.fine })`
+  ${textStyle(FONTS.bold, FONT_SIZES.fine, LINE_HEIGHTS.tight, SCALE_LIMITS.fine)}
+`
+
+/** Larger than the text around it, so that its tone marks can be told apart. */
+export const Pinyin = styled(BaseText).attrs<TextLook>({ $color: 'highlight' })`
+  ${textStyle(FONTS.regular, FONT_SIZES.pinyin, LINE_HEIGHTS.normal)}
+`
+
+export const Lead = styled(BaseText)`
+  ${textStyle(FONTS.regular, FONT_SIZES.lead, LINE_HEIGHTS.normal)}
+`
+
+export const Heading = styled(BaseText).attrs({ role: 'heading', maxFontSizeMultiplier: SCALE_LIMITS.large })`
+  ${textStyle(FONTS.bold, FONT_SIZES.lead, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
+`
+
+export const Figure = styled(BaseText).attrs({ maxFontSizeMultiplier: SCALE_LIMITS.large })`
+  ${textStyle(FONTS.bold, FONT_SIZES.figure, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
+`
+
+export const SectionTitle = styled(Strong).attrs({ role: 'heading' })`
+  margin-top: ${SPACE.xs}px;
+`

@@ -1,0 +1,2 @@
+/** A phone applies the learner's text size itself. */
+export const TEXT_SCALE = 1

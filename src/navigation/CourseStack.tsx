@@ -1,0 +1,22 @@
+import { createStackNavigator } from '@react-navigation/stack'
+import type { ReactElement } from 'react'
+
+import type { CourseRoutes } from '../@types/routes'
+import HomeScreen from '../routes/home/HomeScreen'
+import LevelScreen from '../routes/level/LevelScreen'
+import PhraseScreen from '../routes/phrase/PhraseScreen'
+import UnitScreen from '../routes/unit/UnitScreen'
+import { stackOptions } from './stackOptions'
+
+const Stack = createStackNavigator<CourseRoutes>()
+
+const CourseStack = (): ReactElement => (
+  <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Screen name='Home' component={HomeScreen} />
+    <Stack.Screen name='Level' component={LevelScreen} />
+    <Stack.Screen name='Unit' component={UnitScreen} />
+    <Stack.Screen name='Phrase' component={PhraseScreen} />
+  </Stack.Navigator>
+)
+
+export default CourseStack

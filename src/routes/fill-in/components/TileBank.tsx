@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
+
+import { Hanzi } from '../../../components/text/Hanzi'
+import { SIZE, SPACE } from '../../../constants/theme/spacings'
+import { fill, labels } from '../../../constants/wording'
+import Square from './Square'
+
+const Bank = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: ${SPACE.xs}px;
+`
+
+const Tile = styled(Square)`
+  flex-grow: 1;
+  flex-basis: 30%;
+  min-height: ${SIZE.play}px;
+`
+
+type TileBankProps = { tiles: string[]; placed: (number | undefined)[]; onPlace: (tile: number) => void }
+
+// A placed tile leaves its gap, so that the others stay where the learner saw them.
+const TileBank = ({ tiles, placed, onPlace }: TileBankProps): ReactElement => (
+  <Bank>
+    {[...tiles.entries()].map(([tile, character]) => {
+      const isPlaced = placed.includes(tile)
+      return (
+        <Tile
+          key={tile}
+          testID='tile'
+          $fill={isPlaced ? 'track' : 'card'}
+          $line={isPlaced ? 'track' : 'learning'}
+          aria-label={isPlaced ? fill(labels.fillIn.placedTile, { character }) : undefined}
+          disabled={isPlaced}
+          onPress={() => onPlace(tile)}
+        >
+          {!isPlaced && <Hanzi $size='word'>{character}</Hanzi>}
+        </Tile>
+      )
+    })}
+  </Bank>
+)
+
+export default TileBank

@@ -1,0 +1,81 @@
+import type { Phrase } from '../../../models/course'
+import type { Course } from '../../../models/courseIndex'
+import type { Shuffle } from '../../../models/shuffle'
+import { drawDistractors } from './distractors'
+
+const ROUND_SIZE = 10
+const TILE_COUNT = 6
+const MOST_BLANKS = 3
+const CHARACTERS_PER_BLANK = 4
+
+export type Puzzle = {
+  phrase: Phrase
+  /** Indexes into the phrase's `hanzi`, in reading order. */
+  blanks: number[]
+  tiles: string[]
+}
+
+export type Round = {
+  phrases: Phrase[]
+  index: number
+  puzzle: Puzzle | undefined
+  /** For each blank, the index of the tile in it. */
+  slots: (number | undefined)[]
+  verdicts: boolean[]
+}
+
+export type RoundAction =
+  | { type: 'place'; tile: number }
+  | { type: 'lift'; slot: number }
+  | { type: 'check' }
+  | { type: 'next'; puzzle: Puzzle | undefined }
+
+export const buildPuzzle = (phrase: Phrase, course: Course, shuffle: Shuffle): Puzzle => {
+  const count = Math.min(MOST_BLANKS, Math.floor(phrase.hanzi.length / CHARACTERS_PER_BLANK) + 1)
+  const blanks = shuffle(phrase.blankable)
+    .slice(0, count)
+    .sort((a, b) => a - b)
+  const distractors = drawDistractors(phrase, blanks, TILE_COUNT - blanks.length, course, shuffle)
+  return { phrase, blanks, tiles: shuffle([...blanks.map(index => phrase.hanzi.charAt(index)), ...distractors]) }
+}
+
+export const startRound = (unitPhrases: Phrase[], course: Course, shuffle: Shuffle): Round => {
+  const phrases = shuffle(unitPhrases).slice(0, ROUND_SIZE)
+  return { phrases, index: 0, puzzle: phrases[0] && buildPuzzle(phrases[0], course, shuffle), slots: [], verdicts: [] }
+}
+
+export const placedIn = ({ puzzle, slots }: Round, slot: number): string | undefined => puzzle?.tiles[slots[slot] ?? -1]
+
+/** By character, so that two of the same tile are interchangeable. */
+export const isSlotRight = (round: Round, slot: number): boolean =>
+  placedIn(round, slot) === round.puzzle?.phrase.hanzi[round.puzzle.blanks[slot] ?? -1]
+
+export const firstEmptySlot = ({ puzzle, slots }: Round): number =>
+  puzzle?.blanks.findIndex((_, slot) => slots[slot] === undefined) ?? -1
+
+/** Returns the same round for an action that does not apply, such as a second Check. */
+export const roundReducer = (round: Round, action: RoundAction): Round => {
+  const { puzzle, slots, index, verdicts } = round
+  const isChecked = verdicts.length > index
+  if (action.type === 'next') {
+    return isChecked ? { ...round, index: index + 1, puzzle: action.puzzle, slots: [] } : round
+  }
+  if (!puzzle || isChecked) {
+    return round
+  }
+  const emptySlot = firstEmptySlot(round)
+  const withSlot = (slot: number, tile: number | undefined): Round => ({
+    ...round,
+    slots: puzzle.blanks.map((_, other) => (other === slot ? tile : slots[other])),
+  })
+  switch (action.type) {
+    case 'place':
+      return emptySlot < 0 || slots.includes(action.tile) ? round : withSlot(emptySlot, action.tile)
+    case 'lift':
+      return withSlot(action.slot, undefined)
+    case 'check':
+      return emptySlot < 0
+        ? { ...round, verdicts: [...verdicts, puzzle.blanks.every((_, slot) => isSlotRight(round, slot))] }
+        : round
+  }
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+
+import type { CourseScreenProps } from '../../@types/routes'
+import Page from '../../components/Page'
+import { useAppSelector } from '../../store/hooks'
+import { selectCourse } from '../../store/selectors'
+import HomeActions from './components/HomeActions'
+import HomeBand from './components/HomeBand'
+import LevelCard from './components/LevelCard'
+
+const HomeScreen = ({ navigation }: CourseScreenProps<'Home'>): ReactElement => {
+  const { levels } = useAppSelector(selectCourse)
+  return (
+    <Page header={<HomeBand />} footer={<HomeActions />}>
+      {levels.map(level => (
+        <LevelCard
+          key={level.level}
+          level={level}
+          onPress={() => navigation.navigate('Level', { level: level.level })}
+        />
+      ))}
+    </Page>
+  )
+}
+
+export default HomeScreen

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import Button from '../../../components/Button'
+import ButtonRow from '../../../components/ButtonRow'
+import { placeName } from '../../../components/names'
+import { fill, labels } from '../../../constants/wording'
+import { useCourseNavigation } from '../../../hooks/useCourseNavigation'
+import { useAppSelector } from '../../../store/hooks'
+import { selectDueCount, selectLastUnit } from '../../../store/selectors'
+
+const FIRST_UNIT = { level: 1, unit: 1 }
+
+const HomeActions = (): ReactElement => {
+  const navigation = useNavigation()
+  const { openUnit } = useCourseNavigation()
+  const dueCount = useAppSelector(selectDueCount)
+  const lastUnit = useAppSelector(selectLastUnit)
+
+  return (
+    <ButtonRow>
+      <Button
+        testID='review-due'
+        look={dueCount > 0 ? 'primary' : 'outline'}
+        label={labels.home.reviewDue}
+        detail={fill(labels.common.phrases, { count: dueCount })}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Review' })}
+      />
+      <Button
+        look={dueCount > 0 ? 'outline' : 'primary'}
+        label={lastUnit ? labels.home.continue : labels.home.start}
+        detail={lastUnit ? placeName(lastUnit) : labels.home.startDetail}
+        onPress={() => openUnit(lastUnit ?? FIRST_UNIT)}
+      />
+    </ButtonRow>
+  )
+}
+
+export default HomeActions

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
+
+import Bar from '../../../components/Bar'
+import ListRow from '../../../components/ListRow'
+import { Fill, Spread } from '../../../components/layout'
+import { Hanzi } from '../../../components/text/Hanzi'
+import { Caption, Strong } from '../../../components/text/Latin'
+import { color } from '../../../constants/theme'
+import { RADIUS, SIZE } from '../../../constants/theme/spacings'
+import { fill, labels } from '../../../constants/wording'
+import { useMastery } from '../../../hooks/useMastery'
+import type { CourseLevel } from '../../../models/courseIndex'
+import { masteredPercent } from '../../../models/schedule'
+
+const Emblem = styled.View`
+  min-width: ${SIZE.button}px;
+  min-height: ${SIZE.button}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${color('highlightSoft')};
+`
+
+type LevelCardProps = { level: CourseLevel; onPress: () => void }
+
+const LevelCard = ({ level: { level, units, phrases }, onPress }: LevelCardProps): ReactElement => {
+  const { mastered, learning } = useMastery(units)
+  return (
+    <ListRow testID={`level-${level}`} onPress={onPress}>
+      <Emblem aria-hidden>
+        <Hanzi $size='word' $color='highlight'>
+          {labels.home.levelNumerals[level - 1]}
+        </Hanzi>
+      </Emblem>
+      <Fill $gap='xxs'>
+        <Spread>
+          <Strong>{fill(labels.common.level, { level })}</Strong>
+          <Strong>{fill(labels.home.mastered, { percent: masteredPercent(mastered, phrases.length) })}</Strong>
+        </Spread>
+        <Bar done={mastered} underway={learning} total={phrases.length} />
+        <Spread>
+          <Caption>{fill(labels.common.phrases, { count: phrases.length })}</Caption>
+          {learning > 0 && <Caption>{fill(labels.common.learning, { count: learning })}</Caption>}
+        </Spread>
+      </Fill>
+    </ListRow>
+  )
+}
+
+export default LevelCard

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+
+import BoxDot from '../../../components/BoxDot'
+import PlayButton from '../../../components/PlayButton'
+import { describeTime } from '../../../components/dates'
+import { Panel, Row } from '../../../components/layout'
+import { Hanzi, heroSize } from '../../../components/text/Hanzi'
+import { Caption, Lead } from '../../../components/text/Latin'
+import { fill, labels } from '../../../constants/wording'
+import { usePhraseSound } from '../../../hooks/usePhraseSound'
+import { MASTERED_BOX, type PhraseProgress } from '../../../models/boxes'
+import type { Phrase } from '../../../models/course'
+import { useAppSelector } from '../../../store/hooks'
+import { selectRecord } from '../../../store/selectors'
+
+const describeStanding = (record: PhraseProgress | undefined, now: number): string => {
+  if (!record?.dueAt) {
+    return labels.common.notStudied
+  }
+  const { box, dueAt } = record
+  const due =
+    Date.parse(dueAt) <= now ? labels.phrase.dueNow : fill(labels.phrase.due, { when: describeTime(dueAt, now) })
+  return `${fill(box >= MASTERED_BOX ? labels.phrase.mastered : labels.common.box, { box })} · ${due}`
+}
+
+const PhraseHero = ({ phrase }: { phrase: Phrase }): ReactElement => {
+  const play = usePhraseSound(phrase)
+  const record = useAppSelector(state => selectRecord(state, phrase.id))
+  const standing = useAppSelector(state => describeStanding(record, state.clock))
+  return (
+    <Panel $gap='sm' $centered>
+      <Hanzi $size={heroSize(phrase.hanzi)} $centered>
+        {phrase.hanzi}
+      </Hanzi>
+      <Lead $color='highlight' $centered>
+        {phrase.pinyin}
+      </Lead>
+      <Lead $centered>{phrase.english}</Lead>
+      <PlayButton onPress={play} />
+      <Row $gap='xs'>
+        <BoxDot box={record?.box ?? 0} />
+        <Caption>{standing}</Caption>
+      </Row>
+    </Panel>
+  )
+}
+
+export default PhraseHero

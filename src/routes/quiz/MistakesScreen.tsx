@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+
+import type { RootScreenProps } from '../../@types/routes'
+import NotFound from '../../components/NotFound'
+import StudyDeck from '../../components/deck/StudyDeck'
+import { labels } from '../../constants/wording'
+import { useFreshState } from '../../hooks/useFreshState'
+import { isRight } from '../../models/quiz'
+import { startStudy } from '../../models/study'
+import { selectRecord } from '../../store/selectors'
+import { useAttempt } from './services/useAttempt'
+
+const MistakesScreen = ({ navigation, route: { params } }: RootScreenProps<'Mistakes'>): ReactElement => {
+  const mistakes = useAttempt(params.attemptId)?.answers.filter(answer => !isRight(answer)) ?? []
+  const [study, setStudy] = useFreshState(state =>
+    startStudy(
+      mistakes
+        .flatMap(({ phraseId }) => state.course.phrasesById.get(phraseId) ?? [])
+        .map(phrase => ({ phrase, record: selectRecord(state, phrase.id) })),
+    ),
+  )
+  if (mistakes.length === 0) {
+    return <NotFound />
+  }
+  return <StudyDeck title={labels.quiz.mistakes} study={study} onChange={setStudy} onDone={navigation.goBack} />
+}
+
+export default MistakesScreen

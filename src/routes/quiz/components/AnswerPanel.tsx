@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+
+import Verdict from '../../../components/Verdict'
+import { Panel, Spread, Stack } from '../../../components/layout'
+import { Hanzi } from '../../../components/text/Hanzi'
+import { Caption, Lead } from '../../../components/text/Latin'
+import { fill, labels } from '../../../constants/wording'
+import { type QuizAnswer, isRight } from '../../../models/quiz'
+import { useAppSelector } from '../../../store/hooks'
+import { selectCourse } from '../../../store/selectors'
+import OptionText from './OptionText'
+
+const AnswerPanel = ({ answer, number }: { answer: QuizAnswer; number: number }): ReactElement => {
+  const { phrasesById } = useAppSelector(selectCourse)
+  const { phraseId, type, options, chosenIndex } = answer
+  const asked = phrasesById.get(phraseId)
+  const line = (label: string, id = ''): ReactElement | undefined => {
+    const phrase = phrasesById.get(id)
+    return (
+      phrase && (
+        <Stack $gap='none'>
+          <Caption>{label}</Caption>
+          <OptionText phrase={phrase} type={type} />
+        </Stack>
+      )
+    )
+  }
+
+  return (
+    <Panel testID='answer'>
+      <Spread style={{ alignItems: 'center' }}>
+        <Caption>{fill(labels.quiz.question, { number, task: labels.quiz.tasks[type] })}</Caption>
+        <Verdict right={isRight(answer)} />
+      </Spread>
+      {type === 'meaning' && <Hanzi>{asked?.hanzi}</Hanzi>}
+      {type === 'pinyin' && <Lead>{asked?.english}</Lead>}
+      {line(labels.quiz.given, options[chosenIndex])}
+      {!isRight(answer) && line(labels.quiz.expected, phraseId)}
+    </Panel>
+  )
+}
+
+export default AnswerPanel

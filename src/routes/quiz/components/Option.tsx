@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
+
+import ListRow from '../../../components/ListRow'
+import { VerdictIcon } from '../../../components/Verdict'
+import { Fill } from '../../../components/layout'
+import { labels } from '../../../constants/wording'
+import type { Phrase } from '../../../models/course'
+import { OPTION_FIELD, type QuestionType } from '../../../models/quiz'
+import OptionText from './OptionText'
+
+export type Mark = 'right' | 'wrong'
+
+const Choice = styled(ListRow)<{ $mark: Mark | undefined }>`
+  border-color: ${({ theme, $mark }) => theme.colors[$mark ?? 'border']};
+  background-color: ${({ theme, $mark }) => theme.colors[$mark ? (`${$mark}Soft` as const) : 'card']};
+`
+
+type OptionProps = {
+  phrase: Phrase
+  type: QuestionType
+  mark: Mark | undefined
+  disabled: boolean
+  onPress: () => void
+}
+
+const Option = ({ phrase, type, mark, disabled, onPress }: OptionProps): ReactElement => (
+  <Choice
+    testID='option'
+    $mark={mark}
+    aria-label={mark && `${phrase[OPTION_FIELD[type]]}, ${labels.quiz[`${mark}Option`]}`}
+    disabled={disabled}
+    onPress={onPress}
+  >
+    <Fill>
+      <OptionText phrase={phrase} type={type} />
+    </Fill>
+    {mark && <VerdictIcon right={mark === 'right'} />}
+  </Choice>
+)
+
+export default Option

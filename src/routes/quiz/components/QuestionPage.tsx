@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import Button from '../../../components/Button'
+import Feedback from '../../../components/Feedback'
+import Page from '../../../components/Page'
+import PlayButton from '../../../components/PlayButton'
+import RepeatGuard from '../../../components/RepeatGuard'
+import TaskPanel from '../../../components/TaskPanel'
+import { Hanzi, heroSize } from '../../../components/text/Hanzi'
+import { Lead } from '../../../components/text/Latin'
+import { labels } from '../../../constants/wording'
+import { usePhraseSound } from '../../../hooks/usePhraseSound'
+import { type QuizAnswer, isRight } from '../../../models/quiz'
+import type { Question } from '../services/quiz'
+import Option, { type Mark } from './Option'
+
+type QuestionPageProps = {
+  header: ReactNode
+  question: Question
+  answer: QuizAnswer | undefined
+  onChoose: (index: number) => void
+  onNext: () => void
+}
+
+const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPageProps): ReactElement => {
+  const { phrase, type, options } = question
+  const play = usePhraseSound(phrase, type === 'audio')
+  const markOf = (index: number): Mark | undefined => {
+    if (index === answer?.correctIndex) {
+      return 'right'
+    }
+    return index === answer?.chosenIndex ? 'wrong' : undefined
+  }
+
+  return (
+    <Page
+      scrollKey={phrase.id}
+      header={header}
+      footerTint={answer && (isRight(answer) ? 'rightSoft' : 'wrongSoft')}
+      footer={
+        <RepeatGuard step={`${phrase.id}-${answer?.chosenIndex}`}>
+          {answer && <Feedback right={isRight(answer)} phrase={phrase} onPlay={play} />}
+          <Button label={labels.common.next} disabled={!answer} onPress={onNext} />
+        </RepeatGuard>
+      }
+    >
+      <TaskPanel task={labels.quiz.tasks[type]}>
+        {type === 'audio' && <PlayButton onPress={play} />}
+        {type === 'meaning' && (
+          <Hanzi testID='prompt' $size={heroSize(phrase.hanzi)} $centered>
+            {phrase.hanzi}
+          </Hanzi>
+        )}
+        {type === 'pinyin' && (
+          <Lead testID='prompt' $centered>
+            {phrase.english}
+          </Lead>
+        )}
+      </TaskPanel>
+      {options.map((option, index) => (
+        <Option
+          key={option.id}
+          phrase={option}
+          type={type}
+          mark={markOf(index)}
+          disabled={answer !== undefined}
+          onPress={() => onChoose(index)}
+        />
+      ))}
+    </Page>
+  )
+}
+
+export default QuestionPage

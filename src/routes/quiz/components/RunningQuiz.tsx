@@ -1,0 +1,77 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import shuffle from 'lodash/shuffle'
+import { type ReactElement, useEffect, useState } from 'react'
+
+import ExerciseBar from '../../../components/ExerciseBar'
+import { labels } from '../../../constants/wording'
+import { useExercise } from '../../../hooks/useExercise'
+import type { Phrase } from '../../../models/course'
+import { isRight } from '../../../models/quiz'
+import { isMuted } from '../../../services/mute'
+import { quizFinished } from '../../../store/history'
+import { useAppDispatch } from '../../../store/hooks'
+import { phraseAnswered } from '../../../store/progress'
+import { buildQuiz, quizReducer } from '../services/quiz'
+import LeaveGuard from './LeaveGuard'
+import QuestionPage from './QuestionPage'
+
+type RunningQuizProps = { phrases: Phrase[]; level: number; unit: number | null }
+
+const RunningQuiz = ({ phrases, level, unit }: RunningQuizProps): ReactElement | undefined => {
+  const navigation = useNavigation()
+  const dispatch = useAppDispatch()
+  const [startedAt] = useState(() => new Date().toISOString())
+  const [attemptId, setAttemptId] = useState<string>()
+  const [quiz, act] = useExercise(quizReducer, ({ course, settings }) =>
+    buildQuiz(
+      { phrases, scope: unit === null ? 'level' : 'unit', course, muted: isMuted(), autoplay: settings.autoplayAudio },
+      shuffle,
+    ),
+  )
+
+  // After the render that removes the guard, which would stop this step too.
+  useEffect(() => {
+    if (attemptId) {
+      navigation.dispatch(StackActions.replace('Result', { attemptId }))
+    }
+  }, [attemptId, navigation])
+
+  const choose = (chosenIndex: number): void => {
+    const answer = act({ type: 'choose', chosenIndex })?.answers.at(-1)
+    if (answer) {
+      dispatch(phraseAnswered(answer.phraseId, isRight(answer)))
+    }
+  }
+
+  const next = (): void => {
+    const advanced = act({ type: 'next' })
+    if (advanced?.index === quiz.questions.length) {
+      setAttemptId(dispatch(quizFinished({ level, unit, startedAt, answers: advanced.answers })).payload.id)
+    }
+  }
+
+  const question = quiz.questions[quiz.index]
+  return (
+    question && (
+      <>
+        <QuestionPage
+          header={
+            <ExerciseBar
+              title={labels.unit.quiz}
+              done={quiz.index}
+              total={quiz.questions.length}
+              onClose={navigation.goBack}
+            />
+          }
+          question={question}
+          answer={quiz.answers[quiz.index]}
+          onChoose={choose}
+          onNext={next}
+        />
+        <LeaveGuard />
+      </>
+    )
+  )
+}
+
+export default RunningQuiz

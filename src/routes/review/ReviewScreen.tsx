@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react'
+
+import NothingDue from './components/NothingDue'
+import SessionDeck from './components/SessionDeck'
+import { useSession } from './services/useSession'
+
+const ReviewScreen = (): ReactElement | null => {
+  const { isInView, session, start, change } = useSession()
+  if (!isInView) {
+    return null
+  }
+  return session ? <SessionDeck session={session} onChange={change} onStart={start} /> : <NothingDue onStart={start} />
+}
+
+export default ReviewScreen

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+
+import StudyDeck from '../../../components/deck/StudyDeck'
+import type { NextStep } from '../../../components/deck/Summary'
+import { fill, labels } from '../../../constants/wording'
+import { useCourseNavigation } from '../../../hooks/useCourseNavigation'
+import { REVIEW_SIZE } from '../../../models/schedule'
+import type { Study } from '../../../models/study'
+import { useAppSelector } from '../../../store/hooks'
+import { selectDueCount, selectLaterTodayCount } from '../../../store/selectors'
+import { type Session, type SessionKind, isAtSummary } from '../services/session'
+
+type SessionDeckProps = { session: Session; onChange: (study: Study) => void; onStart: (kind: SessionKind) => void }
+
+const SessionDeck = ({ session, onChange, onStart }: SessionDeckProps): ReactElement => {
+  const { openHome } = useCourseNavigation()
+  const atSummary = isAtSummary(session)
+  const due = useAppSelector(state => (atSummary ? selectDueCount(state) : 0))
+  const laterToday = useAppSelector(state => (atSummary ? selectLaterTodayCount(state) : 0))
+
+  const nextStep = (): NextStep | undefined => {
+    const later = laterToday > 0 ? [fill(labels.review.laterToday, { count: laterToday })] : []
+    if (due > 0) {
+      return {
+        reason: [fill(labels.review.left, { count: due }), ...later].join('\n'),
+        label: fill(labels.review.nextBatch, { count: Math.min(due, REVIEW_SIZE) }),
+        onPress: () => onStart('due'),
+      }
+    }
+    return later[0]
+      ? { reason: later[0], label: labels.review.studyNow, onPress: () => onStart('laterToday') }
+      : undefined
+  }
+
+  // A deck that the learner chose on the empty state goes back there, unless its summary was reached.
+  const done = (): void => {
+    if (session.kind !== 'due' && (session.kind === 'weak' || !atSummary)) {
+      onStart('due')
+    } else {
+      openHome()
+    }
+  }
+
+  return (
+    <StudyDeck
+      title={session.kind === 'weak' ? labels.review.weak : labels.tabs.review}
+      study={session.study}
+      onChange={onChange}
+      onDone={done}
+      nextStep={nextStep()}
+    />
+  )
+}
+
+export default SessionDeck

@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native'
+import shuffle from 'lodash/shuffle'
+import { useCallback, useState } from 'react'
+
+import { useFreshState } from '../../../hooks/useFreshState'
+import type { Study } from '../../../models/study'
+import { useAppStore } from '../../../store/hooks'
+import { type Session, type SessionKind, isAtSummary, startSession, syncSession } from './session'
+
+type ReviewSession = {
+  /** False behind another tab, where the session may be out of date. */
+  isInView: boolean
+  session: Session | undefined
+  start: (kind: SessionKind) => void
+  change: (study: Study) => void
+}
+
+export const useSession = (): ReviewSession => {
+  const store = useAppStore()
+  const [session, setSession] = useFreshState(state => startSession('due', state, shuffle))
+  const [isInView, setIsInView] = useState(true)
+
+  useFocusEffect(
+    useCallback(() => {
+      const sync = (): void => setSession(current => syncSession(current, store.getState(), shuffle))
+      sync()
+      setIsInView(true)
+      const unsubscribe = store.subscribe(sync)
+      return () => {
+        unsubscribe()
+        setIsInView(false)
+        setSession(current => (current && isAtSummary(current) ? undefined : current))
+      }
+    }, [setSession, store]),
+  )
+
+  return {
+    isInView,
+    session,
+    start: kind => setSession(startSession(kind, store.getState(), shuffle)),
+    change: study => setSession(current => current && { ...current, study }),
+  }
+}

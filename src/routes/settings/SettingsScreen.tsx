@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native'
+import Chevron from 'lucide-static/icons/chevron-right.svg'
+import Bin from 'lucide-static/icons/trash-2.svg'
+import { type ReactElement, useState } from 'react'
+
+import Band from '../../components/Band'
+import ConfirmDialog from '../../components/ConfirmDialog'
+import Icon from '../../components/Icon'
+import ListRow from '../../components/ListRow'
+import Page from '../../components/Page'
+import { Fill } from '../../components/layout'
+import { Strong } from '../../components/text/Latin'
+import { labels } from '../../constants/wording'
+import { SWITCHES } from '../../models/settings'
+import { useAppDispatch } from '../../store/hooks'
+import { progressReset } from '../../store/reset'
+import { toastShown } from '../../store/toast'
+import SwitchRow from './components/SwitchRow'
+
+const SettingsScreen = (): ReactElement => {
+  const navigation = useNavigation()
+  const dispatch = useAppDispatch()
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  const reset = (): void => {
+    setIsConfirming(false)
+    dispatch(progressReset())
+    dispatch(toastShown('progressReset'))
+  }
+
+  return (
+    <Page header={<Band title={labels.tabs.settings} />}>
+      {SWITCHES.map(name => (
+        <SwitchRow key={name} name={name} />
+      ))}
+      <ListRow onPress={() => navigation.navigate('About')}>
+        <Fill>
+          <Strong>{labels.settings.about}</Strong>
+        </Fill>
+        <Icon drawing={Chevron} color='textMuted' />
+      </ListRow>
+      <ListRow onPress={() => setIsConfirming(true)}>
+        <Fill>
+          <Strong $color='wrong'>{labels.settings.resetAll}</Strong>
+        </Fill>
+        <Icon drawing={Bin} color='wrong' />
+      </ListRow>
+      {isConfirming && (
+        <ConfirmDialog
+          title={labels.settings.resetTitle}
+          text={labels.settings.resetText}
+          confirmLabel={labels.settings.reset}
+          onConfirm={reset}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Page>
+  )
+}
+
+export default SettingsScreen

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
+
+import ListRow from '../../../components/ListRow'
+import { Fill } from '../../../components/layout'
+import { Caption, Strong } from '../../../components/text/Latin'
+import { color } from '../../../constants/theme'
+import { RADIUS, SIZE } from '../../../constants/theme/spacings'
+import { labels } from '../../../constants/wording'
+import type { SwitchName } from '../../../models/settings'
+import { useAppDispatch, useAppSelector } from '../../../store/hooks'
+import { switchSet } from '../../../store/settings'
+
+// Drawn, so that the whole row is the one control: a Switch inside it would be a second, and too small a target.
+const Track = styled.View<{ $on: boolean }>`
+  width: ${SIZE.button}px;
+  padding: 3px;
+  align-items: ${({ $on }) => ($on ? 'flex-end' : 'flex-start')};
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ theme, $on }) => theme.colors[$on ? 'highlight' : 'textMuted']};
+`
+
+const Knob = styled.View`
+  width: ${SIZE.icon}px;
+  height: ${SIZE.icon}px;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${color('card')};
+`
+
+const SwitchRow = ({ name }: { name: SwitchName }): ReactElement => {
+  const on = useAppSelector(state => state.settings[name])
+  const dispatch = useAppDispatch()
+  const wording = labels.settings.switches[name]
+  return (
+    <ListRow role='switch' aria-checked={on} onPress={() => dispatch(switchSet({ name, on: !on }))}>
+      <Fill $gap='none'>
+        <Strong>{wording.name}</Strong>
+        <Caption>{wording.detail}</Caption>
+      </Fill>
+      <Track $on={on}>
+        <Knob />
+      </Track>
+    </ListRow>
+  )
+}
+
+export default SwitchRow

@@ -1,0 +1,54 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { type ReactElement, useCallback } from 'react'
+
+import type { CourseScreenProps } from '../../@types/routes'
+import Band from '../../components/Band'
+import Button from '../../components/Button'
+import ButtonRow from '../../components/ButtonRow'
+import NotFound from '../../components/NotFound'
+import Page from '../../components/Page'
+import { placeName } from '../../components/names'
+import { labels } from '../../constants/wording'
+import { findUnit, unitKey } from '../../models/courseIndex'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { unitOpened } from '../../store/settings'
+import PhraseRow from './components/PhraseRow'
+
+const UnitScreen = ({ navigation, route: { params } }: CourseScreenProps<'Unit'>): ReactElement => {
+  const unit = useAppSelector(state => findUnit(state.course, params))
+  const dispatch = useAppDispatch()
+  useFocusEffect(
+    useCallback(() => {
+      if (unit) {
+        dispatch(unitOpened(unit))
+      }
+    }, [dispatch, unit]),
+  )
+  if (!unit) {
+    return <NotFound />
+  }
+
+  const start = (activity: 'Flashcards' | 'FillIn' | 'Quiz'): void =>
+    navigation.navigate(activity, { level: unit.level, unit: unit.unit })
+  return (
+    <Page
+      scrollKey={unitKey(unit)}
+      header={<Band title={unit.title} subtitle={placeName(unit)} onBack={navigation.goBack} />}
+      footer={
+        <>
+          <Button label={labels.unit.flashcards} onPress={() => start('Flashcards')} />
+          <ButtonRow>
+            <Button look='outline' label={labels.unit.fillIn} onPress={() => start('FillIn')} />
+            <Button look='outline' label={labels.unit.quiz} onPress={() => start('Quiz')} />
+          </ButtonRow>
+        </>
+      }
+    >
+      {unit.phrases.map(phrase => (
+        <PhraseRow key={phrase.id} phrase={phrase} onPress={() => navigation.navigate('Phrase', { id: phrase.id })} />
+      ))}
+    </Page>
+  )
+}
+
+export default UnitScreen

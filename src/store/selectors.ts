@@ -1,0 +1,76 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
+
+import type { PhraseProgress } from '../models/boxes'
+import type { UnitRef } from '../models/course'
+import { type Course, type CourseUnit, findUnit, unitKey, unitKeyOfId } from '../models/courseIndex'
+import type { PackedAttempt } from '../models/packedAttempt'
+import { scorePercent } from '../models/quiz'
+import {
+  type Mastery,
+  type UnitRecords,
+  type UnitSchedule,
+  countDue,
+  endOfDay,
+  masteryOf,
+  scheduleUnit,
+} from '../models/schedule'
+import type { AppState } from './createStore'
+import type { ProgressState } from './progress'
+
+const NO_RECORDS: UnitRecords = {}
+
+const cachedSchedule = weakMapMemoize(scheduleUnit)
+
+export const selectCourse = (state: AppState): Course => state.course
+
+export const selectRecord = (state: AppState, phraseId: string): PhraseProgress | undefined =>
+  state.progress[unitKeyOfId(phraseId)]?.[phraseId]
+
+export const selectUnitRecords = (state: AppState, unit: UnitRef): UnitRecords =>
+  state.progress[unitKey(unit)] ?? NO_RECORDS
+
+const schedulesOf = lruMemoize((progress: ProgressState, course: Course) =>
+  Object.values(progress).map(records => cachedSchedule(records, course.phrasesById)),
+)
+
+export const selectSchedules = (state: AppState): UnitSchedule[] => schedulesOf(state.progress, state.course)
+
+const dueCountOf = lruMemoize(countDue)
+
+export const selectDueCount = (state: AppState): number => dueCountOf(selectSchedules(state), state.clock)
+
+export const selectLaterTodayCount = (state: AppState): number =>
+  countDue(selectSchedules(state), endOfDay(state.clock)) - selectDueCount(state)
+
+export const selectMastery = (state: AppState, units: UnitRef[]): Mastery =>
+  masteryOf(units.map(unit => cachedSchedule(selectUnitRecords(state, unit), state.course.phrasesById)))
+
+export const selectLastUnit = ({ course, settings }: AppState): CourseUnit | undefined =>
+  settings.lastUnit ? findUnit(course, settings.lastUnit) : undefined
+
+/** The first unit with a new phrase, looking on from the last one opened. */
+export const selectNextUnit = (state: AppState): CourseUnit | undefined => {
+  const { units } = state.course
+  const last = selectLastUnit(state)
+  const start = last ? units.indexOf(last) : 0
+  return [...units.slice(start), ...units.slice(0, start)].find(unit => {
+    const { mastered, learning } = selectMastery(state, [unit])
+    return mastered + learning < unit.phrases.length
+  })
+}
+
+/** By unit key. A level's quiz counts toward no unit. */
+export const selectBestScores = createSelector([(state: AppState) => state.attempts], attempts => {
+  const best = new Map<string, number>()
+  attempts.forEach(attempt => {
+    if (attempt.unit !== null) {
+      const key = unitKey({ level: attempt.level, unit: attempt.unit })
+      best.set(key, Math.max(best.get(key) ?? 0, scorePercent(attempt)))
+    }
+  })
+  return best
+})
+
+const attemptOf = lruMemoize((attempts: PackedAttempt[], id: string) => attempts.findLast(attempt => attempt.id === id))
+
+export const selectAttempt = (state: AppState, id: string): PackedAttempt | undefined => attemptOf(state.attempts, id)

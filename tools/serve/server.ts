@@ -1,0 +1,12 @@
+import { once } from 'node:events'
+import { type Server, createServer } from 'node:http'
+import sirv from 'sirv'
+
+export const HOST = '127.0.0.1'
+
+/** Serves a built app. A screen's address gets index.html, and a missing file a 404. */
+export const serve = async (folder: string, port: number): Promise<Server> => {
+  const server = createServer(sirv(folder, { single: true, etag: true, dev: true })).listen(port, HOST)
+  await once(server, 'listening')
+  return server
+}

@@ -1,0 +1,50 @@
+import { transformAsync } from '@babel/core'
+import { transform as svgToComponent } from '@svgr/core'
+import { readFile } from 'node:fs/promises'
+import { type Plugin, defineConfig } from 'vite'
+
+const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
+
+const svgComponents: Plugin = {
+  name: 'svg-components',
+  enforce: 'pre',
+  load: {
+    filter: { id: /\.svg$/ },
+    handler: async path => ({
+      code: await svgToComponent(await readFile(path, 'utf8'), {
+        jsxRuntime: 'automatic',
+        plugins: ['@svgr/plugin-jsx'],
+      }),
+      moduleType: 'jsx',
+    }),
+  },
+}
+
+const reactCompiler: Plugin = {
+  name: 'react-compiler',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /\/src\/.+\.tsx?$/, code: /\buse[A-Z]|<[A-Z]/ },
+    handler: async (source, filename) => {
+      const compiled = await transformAsync(source, {
+        filename,
+        configFile: false,
+        parserOpts: { plugins: filename.endsWith('x') ? ['typescript', 'jsx'] : ['typescript'] },
+        plugins: ['babel-plugin-react-compiler'],
+      })
+      return compiled?.code
+    },
+  },
+}
+
+export default defineConfig({
+  publicDir: 'assets/bundled',
+  plugins: [svgComponents, reactCompiler],
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+  define: { global: 'globalThis', __DEV__: 'false' },
+  // The app is one file on purpose: it is read from this machine, and needs no network once open.
+  build: {
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
+  },
+})
