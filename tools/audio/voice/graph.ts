@@ -1,3 +1,4 @@
+/* eslint import-x/no-unresolved: off -- the root install lacks these packages; `tsc -p tools/audio` checks them */
 import { onnx } from 'onnx-proto'
 
 export type Cut = { inputs: string[]; outputs: string[] }

@@ -1,3 +1,4 @@
+/* eslint import-x/no-unresolved: off -- the root install lacks these packages; `tsc -p tools/audio` checks them */
 import { readFileSync } from 'node:fs'
 import { onnx } from 'onnx-proto'
 import { InferenceSession, Tensor } from 'onnxruntime-node'

@@ -1,3 +1,4 @@
+/* eslint import-x/no-unresolved: off -- the root install lacks these packages; `tsc -p tools/audio` checks them */
 import { join } from 'node:path'
 import { pool } from 'workerpool'
 
