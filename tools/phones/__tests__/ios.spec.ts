@@ -88,6 +88,12 @@ describe('the Xcode project', () => {
     expect(name).toMatch(/^\w+$/)
   })
 
+  it("raises the deployment target of the pods' resource bundles", () => {
+    expect(readFileSync('ios/Podfile', 'utf8')).toMatch(
+      /post_install do.+pods_project\.targets.+\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/s,
+    )
+  })
+
   it('has the one target that the scheme and the Podfile name', () => {
     const scheme = readXml(`${PROJECT}/xcshareddata/xcschemes/${name}.xcscheme`)
     const targets = attributesOf(scheme, 'BuildableReference').map(reference => reference.BlueprintIdentifier)
@@ -119,6 +125,18 @@ describe('the iOS app', () => {
     expect(readFileSync(`${IOS_APP}/AppDelegate.swift`, 'utf8')).toMatch(
       new RegExp(`setCategory\\(\\.ambient\\).+withModuleName: "${name}"`, 's'),
     )
+  })
+
+  it('starts React Native in the window of its one scene', () => {
+    expect(info.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' }],
+      },
+    })
+    const source = readFileSync(`${IOS_APP}/AppDelegate.swift`, 'utf8')
+    expect(source).toMatch(/class SceneDelegate: .+UIWindow\(windowScene: .+\.startReactNative\(/s)
+    expect(source).not.toContain('UIWindow(frame:')
   })
 
   it('has everything that its launch screen refers to', () => {
