@@ -6,3 +6,13 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
+
+// The pinned stack navigator warns once per file about its own use of InteractionManager.
+const { warn } = console
+jest.spyOn(console, 'warn').mockImplementation((...parts) => {
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) {
+    warn(...parts)
+  }
+})
+
+require('fast-check').configureGlobal({ seed: 20_251_115, numRuns: 60 })

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import type { ColorRole } from '../constants/theme/colors'
-import { RADIUS, SIZE, SPACE } from '../constants/theme/spacings'
+import { SIZE, SPACE } from '../constants/theme/spacings'
 import Touchable from './Touchable'
-import { Capitals, Caption } from './text/Latin'
+import { Capitals, ButtonDetail } from './text/Latin'
 
 type Paint = { fill?: ColorRole; line?: ColorRole; text: ColorRole }
 
@@ -21,10 +21,10 @@ const Pill = styled(Touchable)<{ $paint: Paint }>`
   flex-grow: 1;
   max-width: 100%;
   min-height: ${SIZE.button}px;
-  padding: ${SPACE.xxs}px ${SPACE.md}px;
+  padding: ${SPACE.xxs}px ${SPACE.sm}px;
   align-items: center;
   justify-content: center;
-  border-radius: ${RADIUS.pill}px;
+  border-radius: ${SIZE.button / 2}px;
   border-width: 1px;
   border-color: ${({ theme, $paint }) => ($paint.line ? theme.colors[$paint.line] : 'transparent')};
   background-color: ${({ theme, $paint }) => ($paint.fill ? theme.colors[$paint.fill] : 'transparent')};
@@ -56,9 +56,9 @@ const Button = ({
         {label}
       </Capitals>
       {detail !== undefined && (
-        <Caption $color={paint.text} $centered>
+        <ButtonDetail $color={paint.text} $centered>
           {detail}
-        </Caption>
+        </ButtonDetail>
       )}
     </Pill>
   )

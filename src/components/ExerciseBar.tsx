@@ -7,13 +7,13 @@ import { fill, labels } from '../constants/wording'
 import Bar from './Bar'
 import IconButton from './IconButton'
 import TopBar from './TopBar'
-import { Body, Capitals } from './text/Latin'
+import { Capitals } from './text/Latin'
 
 const Title = styled(Capitals)`
   flex: 1;
 `
 
-const Position = styled(Body)`
+const Position = styled(Capitals)`
   flex-shrink: 0;
   padding: 0 ${SPACE.sm}px;
 `

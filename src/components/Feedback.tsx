@@ -2,19 +2,20 @@ import { type ReactElement, useEffect } from 'react'
 import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native'
 
 import { labels } from '../constants/wording'
+import { useIsSideways } from '../hooks/useIsSideways'
 import type { Phrase } from '../models/course'
 import Entrance from './Entrance'
 import PhrasePanel from './PhrasePanel'
 import Verdict from './Verdict'
 import { Stack } from './layout'
 
-const MOST_OF_SCREEN = 0.3
+const SHARE_OF_HEIGHT = { below: 0.3, beside: 0.55 }
 
 type FeedbackProps = { right: boolean; phrase: Phrase; onPlay: () => void }
 
 /** What the coloured sheet shows once a question or a puzzle is graded. */
 const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
-  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN
+  const maxHeight = useWindowDimensions().height * SHARE_OF_HEIGHT[useIsSideways() ? 'beside' : 'below']
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(right ? labels.common.right : labels.common.wrong),
     [right],

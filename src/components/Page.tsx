@@ -7,6 +7,7 @@ import styled from 'styled-components/native'
 import { color } from '../constants/theme'
 import type { ColorRole } from '../constants/theme/colors'
 import { RADIUS, SIZE, SPACE } from '../constants/theme/spacings'
+import { useIsSideways } from '../hooks/useIsSideways'
 import { Column } from './layout'
 
 export const PAGE_SCROLL: ScrollViewProps = {
@@ -27,12 +28,18 @@ const Ground = styled.View`
   background-color: ${color('page')};
 `
 
-const Middle = styled.View`
+const Body = styled.View<{ $sideways: boolean }>`
+  flex: 1;
+  flex-direction: ${({ $sideways }) => ($sideways ? 'row' : 'column')};
+`
+
+const Content = styled.View`
   flex: 1;
   overflow: hidden;
 `
 
 const Foot = styled.View<{ $tint?: ColorRole }>`
+  justify-content: flex-end;
   background-color: ${({ theme, $tint = 'page' }) => theme.colors[$tint]};
   border-top-left-radius: ${RADIUS.sheet}px;
   border-top-right-radius: ${RADIUS.sheet}px;
@@ -43,9 +50,11 @@ const Actions = styled(Column)`
   padding: ${SPACE.sm}px ${SPACE.md}px;
 `
 
+const BESIDE = { width: '36%', borderTopRightRadius: 0 } as const
+
 type PageProps = {
   header?: ReactNode
-  /** Stays under the thumb while the page scrolls. */
+  /** Stays under the thumb while the page scrolls: below it, or beside it on a phone that is held sideways. */
   footer?: ReactNode
   footerTint?: ColorRole
   /** The children are a list that scrolls itself. */
@@ -58,22 +67,30 @@ type PageProps = {
 const Page = ({ header, footer, footerTint, isList, scrollKey, children }: PageProps): ReactElement => {
   const insets = useSafeAreaInsets()
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
-  const sides = { paddingLeft: insets.left, paddingRight: insets.right }
+  const isSideways = useIsSideways()
+  const bottom = { paddingBottom: isAboveTabBar ? 0 : insets.bottom }
   return (
     <Ground>
       {header}
-      <Middle style={[sides, !header && { paddingTop: insets.top }]}>
-        {isList ? (
-          children
-        ) : (
-          <ScrollView key={scrollKey} {...PAGE_SCROLL}>
-            {children}
-          </ScrollView>
+      <Body
+        $sideways={isSideways}
+        style={{ paddingTop: header ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        <Content style={(isSideways || !footer) && bottom}>
+          {isList ? (
+            children
+          ) : (
+            <ScrollView key={scrollKey} {...PAGE_SCROLL}>
+              {children}
+            </ScrollView>
+          )}
+        </Content>
+        {Boolean(footer) && (
+          <Foot $tint={footerTint} style={[bottom, isSideways && BESIDE]}>
+            <Actions>{footer}</Actions>
+          </Foot>
         )}
-      </Middle>
-      <Foot $tint={footerTint} style={[sides, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
-        {Boolean(footer) && <Actions>{footer}</Actions>}
-      </Foot>
+      </Body>
     </Ground>
   )
 }

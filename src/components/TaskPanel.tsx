@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react'
 import styled from 'styled-components/native'
 
+import { useIsSideways } from '../hooks/useIsSideways'
 import { Panel } from './layout'
 import { Heading } from './text/Latin'
 
-const Stage = styled(Panel)<{ $grows?: boolean }>`
+const STAGE_HEIGHT = 168
+
+const Stage = styled(Panel)<{ $grows?: boolean; $sideways: boolean }>`
   flex-grow: ${({ $grows }) => ($grows ? 1 : 0)};
-  min-height: 168px;
+  min-height: ${({ $sideways }) => ($sideways ? 0 : STAGE_HEIGHT)}px;
   justify-content: center;
 `
 
@@ -20,7 +23,7 @@ type TaskPanelProps = {
 const TaskPanel = ({ task, grows, children }: TaskPanelProps): ReactElement => (
   <>
     <Heading>{task}</Heading>
-    <Stage $grows={grows} $gap='md'>
+    <Stage $sideways={useIsSideways()} $grows={grows} $gap='md'>
       {children}
     </Stage>
   </>

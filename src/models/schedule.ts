@@ -1,5 +1,4 @@
 import dayjs from 'dayjs'
-import sortedLastIndex from 'lodash/sortedLastIndex'
 import sum from 'lodash/sum'
 
 import { BOXES, INTERVAL_DAYS, MASTERED_BOX, type PhraseProgress } from './boxes'
@@ -15,7 +14,7 @@ export type UnitRecords = Record<string, PhraseProgress>
 export type Scheduled = { phrase: Phrase; record: PhraseProgress; dueTime: number }
 
 /** A unit's studied phrases, soonest due first. An answer rebuilds only its own unit's. */
-export type UnitSchedule = { cards: Scheduled[]; dueTimes: number[]; boxCounts: number[] }
+export type UnitSchedule = { cards: Scheduled[]; boxCounts: number[] }
 
 export type Mastery = { mastered: number; learning: number }
 
@@ -30,14 +29,19 @@ export const scheduleUnit = (records: UnitRecords, phrasesById: Map<string, Phra
     }
   })
   cards.sort((a, b) => a.dueTime - b.dueTime)
-  return { cards, dueTimes: cards.map(card => card.dueTime), boxCounts }
+  return { cards, boxCounts }
+}
+
+const dueInUnit = ({ cards }: UnitSchedule, time: number): number => {
+  const firstLater = cards.findIndex(card => card.dueTime > time)
+  return firstLater < 0 ? cards.length : firstLater
 }
 
 export const countDue = (units: UnitSchedule[], time: number): number =>
-  units.reduce((count, unit) => count + sortedLastIndex(unit.dueTimes, time), 0)
+  units.reduce((count, unit) => count + dueInUnit(unit, time), 0)
 
 export const nextDueTime = (units: UnitSchedule[], now: number): number | undefined => {
-  const soonest = Math.min(...units.map(({ dueTimes }) => dueTimes[sortedLastIndex(dueTimes, now)] ?? Infinity))
+  const soonest = Math.min(...units.map(unit => unit.cards[dueInUnit(unit, now)]?.dueTime ?? Infinity))
   return Number.isFinite(soonest) ? soonest : undefined
 }
 
@@ -62,8 +66,8 @@ export const forecast = (units: UnitSchedule[], now: number): number[] =>
 /** The phrases due by `time` that are latest relative to their interval, latest first. */
 export const mostOverdue = (units: UnitSchedule[], time: number): Scheduled[] => {
   const due: { card: Scheduled; lateness: number }[] = []
-  units.forEach(({ cards, dueTimes }) => {
-    cards.slice(0, sortedLastIndex(dueTimes, time)).forEach(card => {
+  units.forEach(unit => {
+    unit.cards.slice(0, dueInUnit(unit, time)).forEach(card => {
       due.push({ card, lateness: (time - card.dueTime) / INTERVAL_DAYS[card.record.box] })
     })
   })

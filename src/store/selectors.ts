@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import type { PhraseProgress } from '../models/boxes'
 import type { UnitRef } from '../models/course'
@@ -19,7 +19,17 @@ import type { ProgressState } from './progress'
 
 const NO_RECORDS: UnitRecords = {}
 
-const cachedSchedule = weakMapMemoize(scheduleUnit)
+// Reselect's memoiser takes as long to look up 76 units as it takes to count them.
+const schedules = new WeakMap<UnitRecords, UnitSchedule>()
+
+const scheduleOf = (records: UnitRecords, course: Course): UnitSchedule => {
+  let schedule = schedules.get(records)
+  if (!schedule) {
+    schedule = scheduleUnit(records, course.phrasesById)
+    schedules.set(records, schedule)
+  }
+  return schedule
+}
 
 export const selectCourse = (state: AppState): Course => state.course
 
@@ -30,7 +40,7 @@ export const selectUnitRecords = (state: AppState, unit: UnitRef): UnitRecords =
   state.progress[unitKey(unit)] ?? NO_RECORDS
 
 const schedulesOf = lruMemoize((progress: ProgressState, course: Course) =>
-  Object.values(progress).map(records => cachedSchedule(records, course.phrasesById)),
+  Object.values(progress).map(records => scheduleOf(records, course)),
 )
 
 export const selectSchedules = (state: AppState): UnitSchedule[] => schedulesOf(state.progress, state.course)
@@ -43,7 +53,7 @@ export const selectLaterTodayCount = (state: AppState): number =>
   countDue(selectSchedules(state), endOfDay(state.clock)) - selectDueCount(state)
 
 export const selectMastery = (state: AppState, units: UnitRef[]): Mastery =>
-  masteryOf(units.map(unit => cachedSchedule(selectUnitRecords(state, unit), state.course.phrasesById)))
+  masteryOf(units.map(unit => scheduleOf(selectUnitRecords(state, unit), state.course)))
 
 export const selectLastUnit = ({ course, settings }: AppState): CourseUnit | undefined =>
   settings.lastUnit ? findUnit(course, settings.lastUnit) : undefined

@@ -13,14 +13,14 @@ const GradeButtons = ({ card, graded, onAnswer }: GradeButtonsProps): ReactEleme
   <Row $gap='xs' style={{ alignItems: 'stretch' }}>
     {[false, true].map(knew => {
       const grade = knew ? labels.deck.knewIt : labels.deck.again
-      const days = INTERVAL_DAYS[boxAfter(card.record, knew)]
+      const interval = fill(labels.deck.interval, { days: INTERVAL_DAYS[boxAfter(card.record, knew)] })
       return (
         <Fill key={grade}>
           <Button
             look={knew ? 'right' : 'wrong'}
             label={grade}
-            detail={graded ? fill(labels.deck.interval, { days }) : undefined}
-            spokenLabel={graded ? fill(labels.deck.gradeSpoken, { grade, days }) : undefined}
+            detail={graded ? interval : undefined}
+            spokenLabel={graded ? fill(labels.deck.gradeSpoken, { grade, interval }) : undefined}
             onPress={() => onAnswer(knew)}
           />
         </Fill>

@@ -63,7 +63,6 @@ const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
 
   return (
     <PanGestureHandler
-      testID='swipe'
       activeOffsetX={[-START_DISTANCE, START_DISTANCE]}
       failOffsetY={[-2 * START_DISTANCE, 2 * START_DISTANCE]}
       touchAction='pan-y'

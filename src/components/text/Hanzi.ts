@@ -1,15 +1,21 @@
 import styled from 'styled-components/native'
 
-import { FONTS, HANZI_SIZES, LINE_HEIGHTS, SCALE_LIMITS } from '../../constants/theme/fonts'
+import { FONTS, HANZI_SIZES, LINE_HEIGHTS } from '../../constants/theme/fonts'
 import { BaseText } from './Latin'
 import { textStyle } from './textStyle'
 
 type HanziSize = keyof typeof HANZI_SIZES
 
-const LONGEST_SHORT = 5
+type HanziLook = { $size?: HanziSize }
+
+const LONGEST_SHORT = 4
 const LONGEST_MEDIUM = 14
+/** Larger text grows characters only to this size, at which the longest phrase still fits a small card. */
+const GROWN_SIZE = 36
 
 export const CHINESE = { accessibilityLanguage: 'zh-CN', lang: 'zh-CN' }
+
+const scaleLimit = (size: HanziSize): number => Math.max(1, GROWN_SIZE / HANZI_SIZES[size])
 
 /** The size at which a phrase fills a card. */
 export const heroSize = ({ length }: string): HanziSize => {
@@ -19,14 +25,15 @@ export const heroSize = ({ length }: string): HanziSize => {
   return length <= LONGEST_MEDIUM ? 'medium' : 'long'
 }
 
-export const Hanzi = styled(BaseText).attrs({ ...CHINESE, maxFontSizeMultiplier: SCALE_LIMITS.large })<{
-  $size?: HanziSize
-}>`
+export const Hanzi = styled(BaseText).attrs<HanziLook>(({ $size = 'row' }) => ({
+  ...CHINESE,
+  maxFontSizeMultiplier: scaleLimit($size),
+}))`
   ${({ $size = 'row' }) =>
     textStyle(
       HANZI_SIZES[$size] > HANZI_SIZES.tile ? FONTS.hanziBold : FONTS.hanzi,
       HANZI_SIZES[$size],
       LINE_HEIGHTS.normal,
-      SCALE_LIMITS.large,
+      scaleLimit($size),
     )}
 `

@@ -4,6 +4,8 @@ import { FONTS, FONT_SIZES, LINE_HEIGHTS, SCALE_LIMITS } from '../../constants/t
 import { SPACE } from '../../constants/theme/spacings'
 import { type TextLook, textStyle } from './textStyle'
 
+const LARGE = { maxFontSizeMultiplier: SCALE_LIMITS.large }
+
 export const BaseText = styled.Text<TextLook>`
   color: ${({ theme, $color = 'text' }) => theme.colors[$color]};
   text-align: ${({ $centered }) => ($centered ? 'center' : 'left')};
@@ -18,8 +20,8 @@ export const Strong = styled(BaseText)`
   ${textStyle(FONTS.bold, FONT_SIZES.body, LINE_HEIGHTS.normal)}
 `
 
-export const Capitals = styled(BaseText)`
-  ${textStyle(FONTS.bold, FONT_SIZES.body, LINE_HEIGHTS.tight)}
+export const Capitals = styled(BaseText).attrs(LARGE)`
+  ${textStyle(FONTS.bold, FONT_SIZES.body, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
   text-transform: uppercase;
   letter-spacing: 0.5px;
 `
@@ -28,25 +30,29 @@ export const Caption = styled(BaseText).attrs<TextLook>(({ $color = 'textMuted' 
   ${textStyle(FONTS.regular, FONT_SIZES.caption, LINE_HEIGHTS.tight)}
 `
 
+export const ButtonDetail = styled(BaseText).attrs(LARGE)`
+  ${textStyle(FONTS.regular, FONT_SIZES.caption, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
+`
+
 /** For fixed spaces: tab labels, badges and chart axes. */
 export const Fine = styled(BaseText).attrs({ maxFontSizeMultiplier: SCALE_LIMITS.fine })`
   ${textStyle(FONTS.bold, FONT_SIZES.fine, LINE_HEIGHTS.tight, SCALE_LIMITS.fine)}
 `
 
 /** Larger than the text around it, so that its tone marks can be told apart. */
-export const Pinyin = styled(BaseText).attrs<TextLook>({ $color: 'highlight' })`
-  ${textStyle(FONTS.regular, FONT_SIZES.pinyin, LINE_HEIGHTS.normal)}
+export const Pinyin = styled(BaseText).attrs<TextLook>({ $color: 'highlight', ...LARGE })`
+  ${textStyle(FONTS.regular, FONT_SIZES.pinyin, LINE_HEIGHTS.normal, SCALE_LIMITS.large)}
 `
 
-export const Lead = styled(BaseText)`
-  ${textStyle(FONTS.regular, FONT_SIZES.lead, LINE_HEIGHTS.normal)}
+export const Lead = styled(BaseText).attrs(LARGE)`
+  ${textStyle(FONTS.regular, FONT_SIZES.lead, LINE_HEIGHTS.normal, SCALE_LIMITS.large)}
 `
 
-export const Heading = styled(BaseText).attrs({ role: 'heading', maxFontSizeMultiplier: SCALE_LIMITS.large })`
+export const Heading = styled(BaseText).attrs({ role: 'heading', ...LARGE })`
   ${textStyle(FONTS.bold, FONT_SIZES.lead, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
 `
 
-export const Figure = styled(BaseText).attrs({ maxFontSizeMultiplier: SCALE_LIMITS.large })`
+export const Figure = styled(BaseText).attrs(LARGE)`
   ${textStyle(FONTS.bold, FONT_SIZES.figure, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
 `
 

@@ -13,4 +13,4 @@ export const HANZI_SIZES = { row: 22, tile: 26, word: 30, long: 32, medium: 40, 
 export const LINE_HEIGHTS = { tight: 1.25, normal: 1.4 } as const
 
 /** How far text may grow where it is already large, or has a fixed space. */
-export const SCALE_LIMITS = { fine: 1.2, large: 1.5 } as const
+export const SCALE_LIMITS = { fine: 1.2, large: 1.6 } as const

@@ -8,6 +8,9 @@ import { fill, labels } from '../../../constants/wording'
 import { type Puzzle, type Round, firstEmptySlot, isSlotRight, placedIn } from '../services/round'
 import Square from './Square'
 
+// Kept together, so that punctuation never starts a line.
+const CHARACTER_AND_PUNCTUATION = /(.)([，。？！、：；]?)/g
+
 const Line = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
@@ -60,22 +63,22 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
     )
   }
 
-  // Punctuation stays with the character before it, so that it never starts a line.
   return (
-    <Line>
-      {[...phrase.hanzi.matchAll(/(.)([，。？！、：；]?)/g)].map(
-        ({ index, 0: text, 1: character = '', 2: punctuation }) =>
-          blanks.includes(index) ? (
-            <Row key={index} $gap='none' style={{ alignItems: 'flex-start' }}>
-              {blank(blanks.indexOf(index), character)}
-              <Given $size='word'>{punctuation}</Given>
-            </Row>
-          ) : (
-            <Hanzi key={index} $size='word'>
-              {text}
-            </Hanzi>
-          ),
-      )}
+    <Line testID='sentence'>
+      {[...phrase.hanzi.matchAll(CHARACTER_AND_PUNCTUATION)].map(match => {
+        const [text, character = '', punctuation] = match
+        const slot = blanks.indexOf(match.index)
+        return slot < 0 ? (
+          <Given key={match.index} $size='word'>
+            {text}
+          </Given>
+        ) : (
+          <Row key={match.index} $gap='none' style={{ alignItems: 'flex-start' }}>
+            {blank(slot, character)}
+            <Given $size='word'>{punctuation}</Given>
+          </Row>
+        )
+      })}
     </Line>
   )
 }

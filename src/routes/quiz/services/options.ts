@@ -38,11 +38,15 @@ const poolsFor = (answer: Phrase, course: Course): Phrase[][] => {
   return [...[sameShape, sameMood].filter(pool => pool.length >= SMALLEST_POOL), sameLevel, neighbours]
 }
 
+// A listener can count syllables, so for audio only the very same length is equal.
+const lengthClass = (phrase: Phrase, type: QuestionType): number => {
+  const { length } = phrase[OPTION_FIELD[type]]
+  return type === 'audio' ? length : Math.round(Math.log(length) / Math.log(LENGTH_STEP))
+}
+
 // The answer takes a random place in a run of neighbours by length, so it is as often the longest as the shortest.
 const nearestInLength = (answer: Phrase, pool: Phrase[], type: QuestionType, shuffle: Shuffle): Phrase[] => {
-  const byLength = sortBy(shuffle(pool), phrase =>
-    Math.round(Math.log(phrase[OPTION_FIELD[type]].length) / Math.log(LENGTH_STEP)),
-  )
+  const byLength = sortBy(shuffle(pool), phrase => lengthClass(phrase, type))
   const [place = 0] = shuffle(range(OPTION_COUNT))
   const start = Math.max(0, byLength.indexOf(answer) - place)
   const options = [answer]

@@ -1,0 +1,135 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Vibration } from 'react-native'
+
+import { DEFAULT_SETTINGS } from '../models/settings'
+import { phrases } from '../testing/course'
+import { speaker } from '../testing/fakeSound'
+import { setDeviceMuted } from '../testing/fakeVolume'
+import { attemptsOf } from '../testing/learners'
+import { answerQuestion, grade, phraseAsked, solvePuzzle, takeQuiz } from '../testing/play'
+import {
+  NOW,
+  button,
+  openActivity,
+  renderApp,
+  restartApp,
+  tap,
+  tapButton,
+  tapId,
+  textById,
+  textOf,
+} from '../testing/renderApp'
+
+describe('the fill-in game', () => {
+  it('fills the next blank, returns a tile, and checks only when full', async () => {
+    await renderApp()
+    await openActivity('Fill-in Game', 2, 1)
+    expect(screen.getByText(phraseAsked().pinyin)).toBeOnTheScreen()
+    const tiles = screen.getAllByTestId('tile').map(textOf)
+    expect(tiles).toHaveLength(6)
+    expect(button('Check')).toBeDisabled()
+    await tap(screen.getAllByTestId('tile')[2])
+    expect(screen.getAllByTestId('slot').map(textOf)[0]).toBe(tiles[2])
+    await tap(screen.getAllByTestId('slot')[0])
+    expect(screen.getAllByTestId('tile').map(textOf)).toEqual(tiles)
+    expect(button('Check')).toBeDisabled()
+  })
+
+  it('moves the boxes, and saves the round with its score', async () => {
+    const app = await renderApp()
+    await openActivity('Fill-in Game')
+    for (let puzzle = 0; puzzle < 10; puzzle += 1) {
+      const right = puzzle < 8
+      const { id } = await solvePuzzle(right)
+      expect(screen.getByText(right ? 'Correct' : 'Not quite')).toBeOnTheScreen()
+      expect(app.record(id)).toMatchObject({ box: 1, seenCount: 1, wrongCount: right ? 0 : 1 })
+      await tapButton('Next')
+    }
+    expect(screen.getByText('8 of 10 correct')).toBeOnTheScreen()
+    expect(speaker.played).toHaveLength(8)
+    expect((await restartApp(app)).store.getState().rounds).toMatchObject([
+      { level: 1, unit: 1, correct: 8, total: 10 },
+    ])
+  })
+
+  it('follows the hint and haptics switches', async () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear()
+    const app = await renderApp()
+    await tapId('tab-settings')
+    await tap(screen.getByRole('switch', { name: /Pinyin hint/, checked: true }))
+    await tap(screen.getByRole('switch', { name: /Haptics/, checked: true }))
+    await restartApp(app)
+    await openActivity('Fill-in Game')
+    expect(screen.queryByText(phraseAsked().pinyin)).toBeNull()
+    await solvePuzzle(true)
+    expect(vibrate).not.toHaveBeenCalled()
+  })
+})
+
+describe('a quiz', () => {
+  it('grades one option, however many are pressed', async () => {
+    const { record } = await renderApp()
+    await openActivity('Quiz')
+    const { id } = phraseAsked()
+    const options = screen.getAllByTestId('option')
+    await act(async () => options.forEach(option => fireEvent.press(option)))
+    expect(record(id)?.seenCount).toBe(1)
+  })
+
+  it('carries on when leaving is cancelled', async () => {
+    await renderApp()
+    await openActivity('Quiz')
+    await answerQuestion(true)
+    await tapButton('Close')
+    expect(screen.getByText(/attempt will be discarded/)).toBeOnTheScreen()
+    await tapButton('Cancel')
+    expect(textById('position')).toBe('2 / 10')
+  })
+
+  it('of a level has 20 questions, counts toward no unit, and offers no review at 100%', async () => {
+    await renderApp()
+    await tapId('level-2')
+    await tapButton(/Level quiz/)
+    const asked = await takeQuiz(20, 20)
+    expect(new Set(asked).size).toBe(20)
+    expect(screen.queryByText('Review mistakes')).toBeNull()
+    await tapButton('Done')
+    expect(screen.getAllByText('Best quiz —')).toHaveLength(8)
+  })
+
+  it('reviews its mistakes as flashcards', async () => {
+    await renderApp()
+    await openActivity('Quiz')
+    const missed = (await takeQuiz(8)).slice(8)
+    await tapButton('Review mistakes')
+    expect([await grade(true), await grade(true)]).toEqual(missed)
+    await tapButton('Done')
+    expect(screen.getByText('80%')).toBeOnTheScreen()
+  })
+
+  it('asks a muted learner no audio question', async () => {
+    setDeviceMuted(true)
+    const { store } = await renderApp({ learner: { settings: { ...DEFAULT_SETTINGS, autoplayAudio: false } } })
+    await openActivity('Quiz')
+    await takeQuiz(10)
+    expect(store.getState().attempts).toHaveLength(1)
+    expect(screen.queryByText(/what you hear/)).toBeNull()
+  })
+})
+
+describe('the history', () => {
+  it('draws few of its rows, newest first, and opens a Result', async () => {
+    const attempts = attemptsOf(phrases, 3000, NOW)
+    await renderApp({ learner: { attempts } })
+    await tapId('tab-progress')
+    const rows = screen.getAllByTestId('attempt')
+    expect(rows.length).toBeLessThan(50)
+    expect(rows.slice(0, 2).map(textOf)).toEqual([
+      expect.stringContaining('9 Mar 2027'),
+      expect.stringContaining('8 Mar 2027'),
+    ])
+    expect(screen.getByLabelText(/^Last 10 quiz scores/).props['aria-label'].split(': ')).toHaveLength(11)
+    await tap(rows[0])
+    expect(screen.getAllByTestId('answer')).toHaveLength(20)
+  })
+})

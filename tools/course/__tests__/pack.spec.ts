@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs'
+import * as v from 'valibot'
+
+import type { Pack } from '../../../src/models/course'
+import { findLevels } from '../level'
+import { PACK_PATH, buildPack, packText } from '../pack'
+
+const text = readFileSync(PACK_PATH, 'utf8')
+const pack = JSON.parse(text) as Pack
+const matching = (pattern: RegExp) => v.pipe(v.string(), v.regex(pattern))
+const han = matching(/^\p{Script=Han}+$/u)
+const index = v.pipe(v.number(), v.integer(), v.minValue(0))
+const some = <Item>(item: v.GenericSchema<Item>) => v.pipe(v.array(item), v.nonEmpty())
+
+describe('the pack', () => {
+  it('is what its sources build', () => {
+    expect(text.split(/\r?\n/)).toEqual(packText(buildPack(findLevels('content'))).split('\n'))
+  })
+
+  it('has every field in its form', () => {
+    const schema = v.strictObject({
+      units: some(v.strictObject({ level: index, unit: index, title: matching(/^[A-Z].{2,30}$/) })),
+      phrases: some(
+        v.strictObject({
+          id: matching(/^h[1-6]-\d{4}$/),
+          level: index,
+          unit: index,
+          order: index,
+          hanzi: matching(/^[\p{Script=Han}，。？！、：；]{2,}[。？！]$/u),
+          pinyin: matching(/^[\p{Script=Latin} ,.?!:;'-]+[.?!]$/u),
+          english: matching(/^[A-Z0-9"'][^\p{Script=Han}]*[.?!)"']$/u),
+          segments: some(han),
+          audioFile: matching(/^h[1-6]-\d{4}\.mp3$/),
+          blankable: some(index),
+          senses: v.array(v.nullable(index)),
+        }),
+      ),
+      dictionary: some(
+        v.strictObject({
+          simplified: han,
+          traditional: han,
+          pinyinNumbered: matching(/^([A-Za-z:]+[1-5] ?)+$/),
+          glosses: some(matching(/^(?!.*(CL:|variant of|slang))[^[\]|]+$/)),
+        }),
+      ),
+    })
+    expect(v.safeParse(schema, pack).issues?.map(issue => `${v.getDotPath(issue)}: ${issue.received}`)).toBeUndefined()
+  })
+
+  it('has fields that agree with each other', () => {
+    const faulty = pack.phrases.filter(
+      ({ id, hanzi, pinyin, segments, senses, blankable, audioFile }) =>
+        audioFile !== `${id}.mp3` ||
+        segments.join('') !== hanzi.replace(/\P{Script=Han}/gu, '') ||
+        segments.length !== pinyin.split(' ').length ||
+        segments.some(
+          (segment, word) => senses[word] !== null && pack.dictionary[senses[word] ?? -1]?.simplified !== segment,
+        ) ||
+        blankable.some(blank => !/\p{Script=Han}/u.test(hanzi.charAt(blank))),
+    )
+    expect(faulty).toEqual([])
+  })
+
+  // Progress is saved under these ids.
+  it('keeps every released id, in 76 units', () => {
+    const released = [150, 150, 240, 320, 320, 320].flatMap((size, level) =>
+      Array.from({ length: size }, (_, order) => `h${level + 1}-${String(order + 1).padStart(4, '0')}`),
+    )
+    expect(pack.phrases.map(({ id }) => id)).toEqual(released)
+    expect(pack.units).toHaveLength(76)
+  })
+})
