@@ -19,10 +19,10 @@ export type ChartBar = { label: string; spokenLabel: string; value: number; colo
 type BarChartProps = { title: string; bars: ChartBar[]; note?: string; top?: number; slots?: number }
 
 /** A screen reader hears the chart as one sentence. */
-const BarChart = ({ title, bars, note, top, slots = bars.length }: BarChartProps): ReactElement => {
+const BarChart = ({ title, bars, note, top, slots }: BarChartProps): ReactElement => {
   const { colors } = useTheme()
   const highest = top ?? Math.max(1, ...bars.map(bar => bar.value))
-  const across = (slot: number): string => `${(slot * 100) / slots}%`
+  const across = (slot: number): string => `${(slot * 100) / (slots ?? bars.length)}%`
   const sentence = `${title}. ${bars.map(bar => `${bar.spokenLabel}: ${bar.value}`).join(', ')}.`
   const caption = (text: string | number, slot: number, y: number, role: ColorRole): ReactElement => (
     <Text

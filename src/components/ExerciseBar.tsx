@@ -4,6 +4,7 @@ import styled from 'styled-components/native'
 
 import { SPACE } from '../constants/theme/spacings'
 import { fill, labels } from '../constants/wording'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import Bar from './Bar'
 import IconButton from './IconButton'
 import TopBar from './TopBar'
@@ -20,20 +21,24 @@ const Position = styled(Capitals)`
 
 type ExerciseBarProps = { title: string; done: number; total: number; onClose: () => void; children?: ReactNode }
 
-const ExerciseBar = ({ title, done, total, onClose, children }: ExerciseBarProps): ReactElement => (
-  <>
-    <TopBar ground='page'>
-      <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onClose} />
-      <Title role='heading' $color='primary' numberOfLines={1}>
-        {title}
-      </Title>
-      <Position testID='position' $color='textMuted' aria-live='polite'>
-        {fill(labels.common.position, { current: done + 1, total })}
-      </Position>
-      {children}
-    </TopBar>
-    <Bar thin done={done} total={total} />
-  </>
-)
+const ExerciseBar = ({ title, done, total, onClose, children }: ExerciseBarProps): ReactElement => {
+  const place = { current: done + 1, total }
+  useAnnouncement(fill(labels.common.positionSpoken, place))
+  return (
+    <>
+      <TopBar ground='page'>
+        <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onClose} />
+        <Title role='heading' $color='primary' numberOfLines={1}>
+          {title}
+        </Title>
+        <Position testID='position' $color='textMuted' role='status'>
+          {fill(labels.common.position, place)}
+        </Position>
+        {children}
+      </TopBar>
+      <Bar thin done={done} total={total} />
+    </>
+  )
+}
 
 export default ExerciseBar

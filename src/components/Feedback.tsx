@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react'
-import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native'
+import type { ReactElement } from 'react'
+import { ScrollView, useWindowDimensions } from 'react-native'
 
 import { labels } from '../constants/wording'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useIsSideways } from '../hooks/useIsSideways'
 import type { Phrase } from '../models/course'
 import Entrance from './Entrance'
@@ -16,10 +17,7 @@ type FeedbackProps = { right: boolean; phrase: Phrase; onPlay: () => void }
 /** What the coloured sheet shows once a question or a puzzle is graded. */
 const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
   const maxHeight = useWindowDimensions().height * SHARE_OF_HEIGHT[useIsSideways() ? 'beside' : 'below']
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(right ? labels.common.right : labels.common.wrong),
-    [right],
-  )
+  useAnnouncement(right ? labels.common.right : labels.common.wrong)
 
   return (
     <Entrance>

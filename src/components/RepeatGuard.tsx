@@ -22,7 +22,11 @@ const RepeatGuard = ({ step, children }: RepeatGuardProps): ReactElement => {
     }
   }, [step])
 
-  return <Stack style={{ pointerEvents: settledStep === step ? 'auto' : 'none' }}>{children}</Stack>
+  return (
+    <Stack collapsable={false} style={{ pointerEvents: settledStep === step ? 'auto' : 'none' }}>
+      {children}
+    </Stack>
+  )
 }
 
 export default RepeatGuard

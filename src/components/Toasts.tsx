@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from 'styled-components/native'
 
 import { SIZE } from '../constants/theme/spacings'
 import { labels } from '../constants/wording'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useAppDispatch, useAppSelector } from '../store/hooks'
 import { toastHidden } from '../store/toast'
 import { Strong } from './text/Latin'
 
 const SHOWN_MS = 4000
+const OVERLAY = [StyleSheet.absoluteFill, { pointerEvents: 'none' } as const]
 
 /** Under the header and deaf to touch, so that a toast never blocks the buttons under the thumb. */
 const Toasts = (): ReactElement | null => {
@@ -17,23 +20,26 @@ const Toasts = (): ReactElement | null => {
   const dispatch = useAppDispatch()
   const { colors } = useTheme()
   const { top } = useSafeAreaInsets()
+  useAnnouncement(toast ? labels.toasts[toast] : undefined)
   if (!toast) {
     return null
   }
   return (
-    <Snackbar
-      key={toast}
-      visible
-      duration={SHOWN_MS}
-      onDismiss={() => dispatch(toastHidden())}
-      pointerEvents='none'
-      wrapperStyle={{ top: top + SIZE.bar, alignItems: 'center' }}
-      style={{ backgroundColor: colors.text }}
-    >
-      <Strong role='alert' $color='card'>
-        {labels.toasts[toast]}
-      </Strong>
-    </Snackbar>
+    <View style={OVERLAY}>
+      <Snackbar
+        key={toast}
+        visible
+        duration={SHOWN_MS}
+        onDismiss={() => dispatch(toastHidden())}
+        pointerEvents='none'
+        wrapperStyle={{ top: top + SIZE.bar, alignItems: 'center' }}
+        style={{ backgroundColor: colors.text }}
+      >
+        <Strong role='alert' $color='card'>
+          {labels.toasts[toast]}
+        </Strong>
+      </Snackbar>
+    </View>
   )
 }
 

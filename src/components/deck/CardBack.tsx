@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import styled from 'styled-components/native'
 
 import { RADIUS, SIZE, SPACE } from '../../constants/theme/spacings'
 import { labels } from '../../constants/wording'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import type { Phrase } from '../../models/course'
 import { wordsOf } from '../../models/words'
 import { useAppSelector } from '../../store/hooks'
@@ -42,7 +42,8 @@ const CardBack = ({ phrase, tag, note, onPlay }: CardBackProps): ReactElement =>
   const [selectedStart, setSelectedStart] = useState<number>()
   const words = wordsOf(phrase, dictionary)
   const selected = words.find(word => word.start === selectedStart)
-  useEffect(() => AccessibilityInfo.announceForAccessibility(phrase.english), [phrase])
+  useAnnouncement(phrase.english)
+  useAnnouncement(selected && (selected.entry?.glosses.join('; ') ?? labels.word.noGloss))
 
   return (
     <Back testID='card'>
@@ -62,7 +63,7 @@ const CardBack = ({ phrase, tag, note, onPlay }: CardBackProps): ReactElement =>
         <Lead testID='card-english' $centered>
           {phrase.english}
         </Lead>
-        <Gloss $open={selected !== undefined} aria-live='polite'>
+        <Gloss $open={selected !== undefined} role='status'>
           {selected ? <WordMeaning centered word={selected} /> : <Caption $centered>{labels.deck.tapWord}</Caption>}
           {selected && !selected.entry && <Caption $centered>{labels.word.noGloss}</Caption>}
         </Gloss>

@@ -16,7 +16,8 @@ const Line = styled.View`
   flex-wrap: wrap;
   align-items: flex-start;
   justify-content: center;
-  gap: ${SPACE.xs}px 2px;
+  row-gap: ${SPACE.xs}px;
+  column-gap: 2px;
 `
 
 // Level with the character in a blank.

@@ -4,6 +4,7 @@ import styled from 'styled-components/native'
 import Bar from '../../../components/Bar'
 import ListRow from '../../../components/ListRow'
 import { Fill, Spread } from '../../../components/layout'
+import { rowLabel } from '../../../components/rowLabel'
 import { Hanzi } from '../../../components/text/Hanzi'
 import { Caption, Strong } from '../../../components/text/Latin'
 import { color } from '../../../constants/theme'
@@ -26,8 +27,12 @@ type LevelCardProps = { level: CourseLevel; onPress: () => void }
 
 const LevelCard = ({ level: { level, units, phrases }, onPress }: LevelCardProps): ReactElement => {
   const { mastered, learning } = useMastery(units)
+  const name = fill(labels.common.level, { level })
+  const percent = fill(labels.home.mastered, { percent: masteredPercent(mastered, phrases.length) })
+  const size = fill(labels.common.phrases, { count: phrases.length })
+  const underway = learning > 0 && fill(labels.common.learning, { count: learning })
   return (
-    <ListRow testID={`level-${level}`} onPress={onPress}>
+    <ListRow testID={`level-${level}`} aria-label={rowLabel(name, percent, size, underway)} onPress={onPress}>
       <Emblem aria-hidden>
         <Hanzi $size='word' $color='highlight'>
           {labels.home.levelNumerals[level - 1]}
@@ -35,13 +40,13 @@ const LevelCard = ({ level: { level, units, phrases }, onPress }: LevelCardProps
       </Emblem>
       <Fill $gap='xxs'>
         <Spread>
-          <Strong>{fill(labels.common.level, { level })}</Strong>
-          <Strong>{fill(labels.home.mastered, { percent: masteredPercent(mastered, phrases.length) })}</Strong>
+          <Strong>{name}</Strong>
+          <Strong>{percent}</Strong>
         </Spread>
         <Bar done={mastered} underway={learning} total={phrases.length} />
         <Spread>
-          <Caption>{fill(labels.common.phrases, { count: phrases.length })}</Caption>
-          {learning > 0 && <Caption>{fill(labels.common.learning, { count: learning })}</Caption>}
+          <Caption>{size}</Caption>
+          {underway !== false && <Caption>{underway}</Caption>}
         </Spread>
       </Fill>
     </ListRow>

@@ -4,6 +4,7 @@ import Bar from '../../../components/Bar'
 import ListRow from '../../../components/ListRow'
 import { Fill, Spread } from '../../../components/layout'
 import { describeMastery } from '../../../components/names'
+import { rowLabel } from '../../../components/rowLabel'
 import { Hanzi } from '../../../components/text/Hanzi'
 import { Caption, Strong } from '../../../components/text/Latin'
 import { fill, labels } from '../../../constants/wording'
@@ -16,17 +17,20 @@ const UnitRow = ({ unit, onPress }: { unit: CourseUnit; onPress: () => void }): 
   const mastery = useMastery([unit])
   const percent = useAppSelector(state => selectBestScores(state).get(unitKey(unit)))
   const score = percent === undefined ? labels.level.noScore : fill(labels.common.percent, { percent })
+  const name = fill(labels.level.unit, { unit: unit.unit, title: unit.title })
+  const standing = describeMastery(mastery, unit.phrases.length)
+  const best = fill(labels.level.best, { score })
   return (
-    <ListRow testID={`unit-${unit.unit}`} onPress={onPress}>
+    <ListRow testID={`unit-${unit.unit}`} aria-label={rowLabel(name, standing, best)} onPress={onPress}>
       <Fill $gap='xxs'>
-        <Strong>{fill(labels.level.unit, { unit: unit.unit, title: unit.title })}</Strong>
+        <Strong>{name}</Strong>
         <Hanzi aria-hidden numberOfLines={1}>
           {unit.phrases[0]?.hanzi}
         </Hanzi>
         <Bar done={mastery.mastered} underway={mastery.learning} total={unit.phrases.length} />
         <Spread>
-          <Caption>{describeMastery(mastery, unit.phrases.length)}</Caption>
-          <Caption>{fill(labels.level.best, { score })}</Caption>
+          <Caption>{standing}</Caption>
+          <Caption>{best}</Caption>
         </Spread>
       </Fill>
     </ListRow>

@@ -1,0 +1,11 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+/** Has a phone's screen reader say the text whenever it changes. A browser uses live regions instead. */
+export const useAnnouncement = (text: string | undefined): void => {
+  useEffect(() => {
+    if (text !== undefined) {
+      AccessibilityInfo.announceForAccessibility(text)
+    }
+  }, [text])
+}
