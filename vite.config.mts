@@ -44,6 +44,7 @@ export default defineConfig({
   define: { global: 'globalThis', __DEV__: 'false' },
   // The app is one file on purpose: it is read from this machine, and needs no network once open.
   build: {
+    license: { fileName: 'licences.md' },
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
   },
