@@ -36,6 +36,11 @@
         overscroll-behavior: none;
         background: #0f1c47;
       }
+      /* A sideways swipe on a card must not go back in the browser's history. */
+      #root * {
+        touch-action: pan-y pinch-zoom;
+      }
+      [data-testid='prompt'],
       [data-testid='card-hanzi'],
       [data-testid='card-english'] {
         text-wrap: balance;

@@ -8,10 +8,10 @@ import { button, flip, grade, openTab, phraseOnCard, savedText, test } from './s
 const drag = async (page: Page, text: string, distance: number) => {
   const word = page.getByTestId('card').getByText(text, { exact: true })
   await word.hover()
-  const { x = 0, y = 0 } = (await word.boundingBox()) ?? {}
+  const { x = 0, y = 0, width = 0 } = (await word.boundingBox()) ?? {}
   await page.mouse.down()
-  await page.mouse.move(x + 20 + distance, y + 20, { steps: 10 })
-  await page.mouse.move(x + 20 + distance, y + 21, { steps: 10 })
+  await page.mouse.move(x + width / 2 + distance, y + 30, { steps: 10 })
+  await page.mouse.move(x + width / 2 + distance, y + 31, { steps: 10 })
   await page.mouse.up()
 }
 
@@ -117,7 +117,10 @@ test("the browser's Back goes back a screen, and a wrong address leads Home", as
   await page.getByTestId('unit-2').click()
   await button(page, 'Flashcards').click()
   await expect(page).toHaveURL(/flashcards\/3\/2$/)
-  await page.goBack()
+  await grade(page, true)
+  await page.evaluate('history.back()')
+  await expect(page.getByText('Session ended')).toBeVisible()
+  await button(page, 'Done').click()
   await expect(button(page, 'Flashcards')).toBeVisible()
   await page.goBack()
   await expect(page.getByTestId('unit-2')).toBeVisible()

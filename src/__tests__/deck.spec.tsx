@@ -189,6 +189,22 @@ describe('the deck', () => {
     expect(missed.map(({ id }) => record(id)?.box)).toEqual([1, 1, 1])
   })
 
+  it('resumes a closed second look, and undoes within it first', async () => {
+    const { record } = await renderApp()
+    await openActivity('Flashcards')
+    await grade(false)
+    await grade(false)
+    await tapButton('Close')
+    await tapButton(/second look/)
+    await grade(true)
+    await tapButton('Close')
+    await tapButton(/second look/)
+    expect((await grade(true)).id).toBe('h1-0002')
+    await tapButton('Undo')
+    expect(textById('position')).toBe('2 / 2')
+    expect(record('h1-0002')?.wrongCount).toBe(1)
+  })
+
   it.each([
     ['Done', 'HSK 1 · Unit 8'],
     [/Next unit/, 'HSK 2 · Unit 1'],

@@ -83,7 +83,7 @@ describe('a review', () => {
       await grade(true)
     }
     expect(screen.getByText('862 still due')).toBeOnTheScreen()
-    await tapButton('Review the next 50')
+    await tapButton('Next 50')
     expect(textById('position')).toBe('1 / 50')
   })
 
@@ -116,6 +116,30 @@ describe('a review', () => {
     expect(textById('position')).toBe('1 / 1')
     expect(phraseOnCard().id).toBe('h2-0001')
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled()
+  })
+
+  it('keeps a summary with misses across tabs, until Done', async () => {
+    await renderApp({ learner: { records: due(3) } })
+    await tapId('tab-review')
+    await grade(false)
+    await tapButton('Close')
+    await tapId('tab-settings')
+    await tapId('tab-review')
+    await tapButton('Done')
+    await tapId('review-due')
+    expect(textById('position')).toBe('1 / 2')
+  })
+
+  it('takes the place of a practice deck once something is due', async () => {
+    await renderApp({
+      learner: { records: [recordOf('h1-0001', 1, NOW + 9 * DAY, 1), recordOf('h1-0002', 1, NOW + 20_000)] },
+    })
+    await tapId('tab-review')
+    await tapButton(/Weak phrases/)
+    await tapId('tab-home')
+    await wait(20_000)
+    await tapId('review-due')
+    expect(phraseOnCard().id).toBe('h1-0002')
   })
 
   it('starts afresh when it was left open overnight', async () => {

@@ -7,12 +7,14 @@ const REPEAT_MS = 250
 type RepeatGuardProps = {
   /** Changes whenever other buttons take the place of these. */
   step: string
+  /** The buttons replace nothing when they first appear. */
+  startsOpen?: boolean
   children: ReactNode
 }
 
 /** Keeps the second half of a double tap from pressing whatever appears under the finger. */
-const RepeatGuard = ({ step, children }: RepeatGuardProps): ReactElement => {
-  const [settledStep, setSettledStep] = useState<string>()
+const RepeatGuard = ({ step, startsOpen, children }: RepeatGuardProps): ReactElement => {
+  const [settledStep, setSettledStep] = useState(startsOpen ? step : undefined)
 
   useEffect(() => {
     const timer = setTimeout(() => setSettledStep(step), REPEAT_MS)

@@ -6,15 +6,23 @@ export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' }
 
 const SPRING = { stiffness: 420, damping: 30, mass: 1, restDisplacementThreshold: 0.01, restSpeedThreshold: 0.1 }
 
-/** Speeds toward a value, then calls `onArrive`. With reduced motion it is there at once. */
-export const throwTo = (value: Animated.Value, toValue: number, duration: number, onArrive: () => void): void => {
+/**
+ * Speeds toward a value and calls `onArrive`, at once with reduced motion. Returns a function that cancels the call.
+ * A timer makes it, since in a browser a changed clock can keep an animation from ever ending.
+ */
+export const throwTo = (
+  value: Animated.Value,
+  toValue: number,
+  duration: number,
+  onArrive: () => void,
+): (() => void) | undefined => {
   if (prefersReducedMotion()) {
     onArrive()
-    return
+    return undefined
   }
-  Animated.timing(value, { ...NATIVE_DRIVER, toValue, duration, easing: Easing.in(Easing.quad) }).start(
-    ({ finished }) => finished && onArrive(),
-  )
+  Animated.timing(value, { ...NATIVE_DRIVER, toValue, duration, easing: Easing.in(Easing.quad) }).start()
+  const timer = setTimeout(onArrive, duration)
+  return () => clearTimeout(timer)
 }
 
 export const springToRest = (value: Animated.Value): void => {

@@ -1,28 +1,33 @@
 import { type Card, type Deck, type DeckAction, cardInView, createDeck, deckReducer, missedCards } from './deck'
 
 /** One sitting: a deck, its summary, and any ungraded second look at its misses. */
-export type Study = { deck: Deck; secondLook: Deck | undefined; hasLookedAgain: boolean }
+export type Study = { deck: Deck; secondLook: Deck | undefined }
 
 export type StudyAction = DeckAction | { type: 'lookAgain' }
 
 export const startStudy = (cards: Card[], graded = true): Study => ({
   deck: createDeck(cards, graded),
   secondLook: undefined,
-  hasLookedAgain: false,
 })
 
-export const deckInView = (study: Study): Deck => study.secondLook ?? study.deck
+/** The deck that actions apply to. At the summary, Undo goes back through a second look first. */
+export const activeDeck = ({ deck, secondLook }: Study): Deck =>
+  secondLook && (cardInView(secondLook) ?? secondLook.turns[0]) ? secondLook : deck
+
+export const isAtSummary = (study: Study): boolean => !cardInView(activeDeck(study))
+
+/** The misses that a second look would still hold. */
+export const toLookAgain = ({ deck, secondLook }: Study): Card[] =>
+  secondLook?.queue ?? (deck.graded ? missedCards(deck) : [])
 
 export const studyReducer = (study: Study, action: StudyAction): Study => {
   if (action.type === 'lookAgain') {
-    return { ...study, secondLook: createDeck(missedCards(study.deck), false) }
+    return { ...study, secondLook: { ...createDeck(toLookAgain(study), false), turns: study.secondLook?.turns ?? [] } }
   }
-  const deck = deckReducer(deckInView(study), action)
-  if (deck === deckInView(study)) {
+  const active = activeDeck(study)
+  const changed = deckReducer(active, action)
+  if (changed === active) {
     return study
   }
-  if (!study.secondLook) {
-    return { deck, secondLook: undefined, hasLookedAgain: false }
-  }
-  return { ...study, secondLook: cardInView(deck) && deck, hasLookedAgain: deck.queue.length === 0 }
+  return active === study.deck ? { deck: changed, secondLook: undefined } : { ...study, secondLook: changed }
 }

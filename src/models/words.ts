@@ -1,19 +1,31 @@
 import type { DictEntry, Phrase } from './course'
 import { type SpokenWord, spokenWords } from './toneChange'
 
-export type Word = SpokenWord & {
+export type WrittenWord = {
+  segment: string
   /** Where the word starts in the phrase's `hanzi`. */
   start: number
   /** The segment with the Chinese punctuation after it. */
   hanzi: string
-  entry: DictEntry | undefined
+}
+
+export type Word = SpokenWord & WrittenWord & { entry: DictEntry | undefined }
+
+export const writtenWords = ({ hanzi, segments }: Phrase): WrittenWord[] => {
+  let end = 0
+  return segments.map((segment, index) => {
+    const start = end
+    const next = segments[index + 1]
+    end = next === undefined ? hanzi.length : hanzi.indexOf(next, start + segment.length)
+    return { segment, start, hanzi: hanzi.slice(start, end) }
+  })
 }
 
 export const wordsOf = (phrase: Phrase, dictionary: DictEntry[]): Word[] => {
-  let end = 0
-  return spokenWords(phrase).map((word, index) => {
-    const start = end
-    end += word.segment.length + word.punctuation.length
-    return { ...word, start, hanzi: phrase.hanzi.slice(start, end), entry: dictionary[phrase.senses[index] ?? -1] }
-  })
+  const written = writtenWords(phrase)
+  return spokenWords(phrase).map((spoken, index) => ({
+    ...(written[index] as WrittenWord),
+    ...spoken,
+    entry: dictionary[phrase.senses[index] ?? -1],
+  }))
 }

@@ -3,7 +3,7 @@ import type { Pack, Phrase } from '../models/course'
 import { indexCourse } from '../models/courseIndex'
 import type { Shuffle } from '../models/shuffle'
 
-export const pack = packJson as Pack
+export const pack: Pack = packJson
 export const course = indexCourse(pack)
 export const { phrases } = pack
 

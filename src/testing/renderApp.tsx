@@ -16,6 +16,8 @@ import { type MemoryStorage, createMemoryStorage } from './memoryStorage'
 /** Noon, local time. */
 export const NOW = new Date(2027, 2, 10, 12).getTime()
 
+const WORD_JOINER = '\u2060'
+
 const appStateListeners = new Set<(status: AppStateStatus) => void>()
 
 beforeEach(() => {
@@ -69,7 +71,7 @@ export const tapButton = (name: string | RegExp): Promise<void> => tap(button(na
 export const tapId = (testID: string): Promise<void> => tap(screen.getByTestId(testID))
 
 export const textOf = (node: ReactTestInstance | string): string =>
-  typeof node === 'string' ? node : node.children.map(textOf).join('')
+  typeof node === 'string' ? node.replaceAll(WORD_JOINER, '') : node.children.map(textOf).join('')
 
 export const textById = (testID: string): string => textOf(screen.getByTestId(testID))
 

@@ -15,6 +15,8 @@ import { Caption, Lead } from '../text/Latin'
 import CardWord from './CardWord'
 import { FaceMiddle, face } from './Face'
 
+const LONGEST_AT_FULL_SIZE = 7
+
 const Back = styled.View`
   ${face}
 `
@@ -35,9 +37,15 @@ const Gloss = styled.View<{ $open: boolean }>`
   background-color: ${({ theme, $open }) => ($open ? theme.colors.highlightSoft : 'transparent')};
 `
 
-type CardBackProps = { phrase: Phrase; tag: ReactNode; note: string | undefined; onPlay: () => void }
+type CardBackProps = {
+  phrase: Phrase
+  tag: ReactNode
+  note: string | undefined
+  isDragged: boolean
+  onPlay: () => void
+}
 
-const CardBack = ({ phrase, tag, note, onPlay }: CardBackProps): ReactElement => {
+const CardBack = ({ phrase, tag, note, isDragged, onPlay }: CardBackProps): ReactElement => {
   const { dictionary } = useAppSelector(selectCourse)
   const [selectedStart, setSelectedStart] = useState<number>()
   const words = wordsOf(phrase, dictionary)
@@ -54,9 +62,9 @@ const CardBack = ({ phrase, tag, note, onPlay }: CardBackProps): ReactElement =>
             <CardWord
               key={word.start}
               word={word}
-              size={heroSize(phrase.hanzi) === 'short' ? 'medium' : 'word'}
+              size={phrase.hanzi.length <= LONGEST_AT_FULL_SIZE ? heroSize(phrase.hanzi) : 'word'}
               selected={word === selected}
-              onPress={() => setSelectedStart(word === selected ? undefined : word.start)}
+              onPress={() => isDragged || setSelectedStart(word === selected ? undefined : word.start)}
             />
           ))}
         </Words>
@@ -68,7 +76,7 @@ const CardBack = ({ phrase, tag, note, onPlay }: CardBackProps): ReactElement =>
           {selected && !selected.entry && <Caption $centered>{labels.word.noGloss}</Caption>}
         </Gloss>
       </FaceMiddle>
-      <PlayButton onPress={onPlay} />
+      <PlayButton onPress={() => isDragged || onPlay()} />
       <Caption $centered>{note ?? '\u00A0'}</Caption>
     </Back>
   )

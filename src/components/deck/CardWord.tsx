@@ -5,7 +5,7 @@ import { RADIUS, SIZE, SPACE } from '../../constants/theme/spacings'
 import type { Word } from '../../models/words'
 import Touchable from '../Touchable'
 import WordPinyin from '../WordPinyin'
-import { CHINESE, Hanzi } from '../text/Hanzi'
+import { CHINESE, Hanzi, type HanziSize } from '../text/Hanzi'
 import { Pinyin } from '../text/Latin'
 
 const Cluster = styled.View`
@@ -28,7 +28,7 @@ const Punctuation = styled(Hanzi)`
   margin: 0 -${SPACE.sm}px 0 -${SPACE.xxs}px;
 `
 
-type CardWordProps = { word: Word; size: 'word' | 'medium'; selected: boolean; onPress: () => void }
+type CardWordProps = { word: Word; size: HanziSize; selected: boolean; onPress: () => void }
 
 const CardWord = ({ word, size, selected, onPress }: CardWordProps): ReactElement => (
   <Cluster>

@@ -28,15 +28,18 @@ const Flashcard = ({ card: { phrase, record }, graded, flipped, onFlip, onAnswer
   return (
     <Flip
       flipped={flipped}
-      front={<CardFront hanzi={phrase.hanzi} tag={tag} onFlip={onFlip} onPlay={play} />}
+      front={<CardFront phrase={phrase} tag={tag} onFlip={onFlip} onPlay={play} />}
       back={
         <Swipe onSwipe={onAnswer}>
-          <CardBack
-            phrase={phrase}
-            tag={tag}
-            note={graded && box === 0 ? labels.deck.newNote : undefined}
-            onPlay={play}
-          />
+          {isDragged => (
+            <CardBack
+              phrase={phrase}
+              tag={tag}
+              note={graded && box === 0 ? labels.deck.newNote : undefined}
+              isDragged={isDragged}
+              onPlay={play}
+            />
+          )}
         </Swipe>
       }
     />

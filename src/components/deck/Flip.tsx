@@ -16,9 +16,8 @@ const Flip = ({ flipped, front, back }: FlipProps): ReactElement => {
   useEffect(() => {
     if (showsBack) {
       springToRest(turn)
-    } else if (flipped) {
-      throwTo(turn, 1, TURN_AWAY_MS, () => setShowsBack(true))
     }
+    return flipped && !showsBack ? throwTo(turn, 1, TURN_AWAY_MS, () => setShowsBack(true)) : undefined
   }, [flipped, showsBack, turn])
 
   const rotateY = turn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', showsBack ? '-90deg' : '90deg'] })

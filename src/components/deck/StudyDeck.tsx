@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { labels } from '../../constants/wording'
 import { useKeys } from '../../hooks/useKeys'
 import { cardInView, doneCount } from '../../models/deck'
-import { type Study, deckInView } from '../../models/study'
+import { type Study, activeDeck } from '../../models/study'
 import Button from '../Button'
 import ExerciseBar from '../ExerciseBar'
 import IconButton from '../IconButton'
@@ -28,7 +28,7 @@ type StudyDeckProps = {
 /** The one deck behind Flashcards, Review and Review mistakes. */
 const StudyDeck = ({ title, study, onChange, onDone, nextStep }: StudyDeckProps): ReactElement => {
   const act = useStudyActions(study, onChange)
-  const deck = deckInView(study)
+  const deck = activeDeck(study)
   const card = cardInView(deck)
   const flip = (): void => act({ type: 'flip' })
   const answer = (knew: boolean): void => act({ type: 'answer', knew })
@@ -69,7 +69,7 @@ const StudyDeck = ({ title, study, onChange, onDone, nextStep }: StudyDeckProps)
       scrollKey={turn}
       header={
         <ExerciseBar
-          title={study.secondLook ? labels.deck.secondLook : title}
+          title={deck === study.secondLook ? labels.deck.secondLook : title}
           done={done}
           total={done + deck.queue.length}
           onClose={close}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 
 import { fill, labels } from '../../constants/wording'
 import { answeredCount, missedCards } from '../../models/deck'
-import type { Study } from '../../models/study'
+import { type Study, toLookAgain } from '../../models/study'
 import Button, { type ButtonProps } from '../Button'
 import ButtonRow from '../ButtonRow'
 import IconButton from '../IconButton'
@@ -26,14 +26,16 @@ type SummaryProps = {
 }
 
 const Summary = ({ study, nextStep, undoButton, onLookAgain, onDone }: SummaryProps): ReactElement => {
-  const { deck, hasLookedAgain } = study
+  const { deck } = study
+  const remaining = toLookAgain(study).length
+  const hasLookedAgain = study.secondLook !== undefined && remaining === 0
   const missed = missedCards(deck)
   const known = answeredCount(deck) - missed.length
   const lookAgain: ButtonProps | undefined =
-    deck.graded && missed.length > 0 && !hasLookedAgain
+    remaining > 0
       ? {
           label: labels.summary.lookAgain,
-          detail: fill(labels.summary.lookAgainDetail, { count: missed.length }),
+          detail: fill(labels.summary.lookAgainDetail, { count: remaining }),
           onPress: onLookAgain,
         }
       : undefined
@@ -53,7 +55,9 @@ const Summary = ({ study, nextStep, undoButton, onLookAgain, onDone }: SummaryPr
     <Page
       header={
         <TopBar ground='page'>
-          <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onDone} />
+          <RepeatGuard step='summary'>
+            <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onDone} />
+          </RepeatGuard>
           <Fill>
             <Heading $centered>{deck.closed ? labels.summary.closed : labels.summary.finished}</Heading>
           </Fill>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { Animated, useWindowDimensions } from 'react-native'
 import { PanGestureHandler, type PanGestureHandlerStateChangeEvent, State } from 'react-native-gesture-handler'
 import styled from 'styled-components/native'
@@ -26,7 +26,7 @@ const Stamp = styled(Animated.View)<{ $knew: boolean }>`
   pointer-events: none;
 `
 
-type SwipeProps = { onSwipe: (knew: boolean) => void; children: ReactNode }
+type SwipeProps = { onSwipe: (knew: boolean) => void; children: (isDragged: boolean) => ReactNode }
 
 /** Right is "Knew it" and left is "Again". The drag runs on the native driver. */
 const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
@@ -34,15 +34,22 @@ const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
   const [shift] = useState(() => new Animated.Value(0))
   const [follow] = useState(() => Animated.event([{ nativeEvent: { translationX: shift } }], NATIVE_DRIVER))
   const [isDragged, setIsDragged] = useState(false)
+  const [thrownSide, setThrownSide] = useState(0)
+
+  const leave = useEffectEvent((side: number) => throwTo(shift, side * width, LEAVE_MS, () => onSwipe(side > 0)))
+  useEffect(() => (thrownSide === 0 ? undefined : leave(thrownSide)), [thrownSide])
 
   const settle = ({ nativeEvent: { state, translationX, velocityX } }: PanGestureHandlerStateChangeEvent): void => {
     const side = Math.sign(translationX)
     const reach = side * (translationX + velocityX * COAST_SECONDS)
-    setIsDragged(state === State.ACTIVE)
-    if (state === State.END && Math.abs(translationX) >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
-      throwTo(shift, side * width, LEAVE_MS, () => onSwipe(side > 0))
+    if (state === State.ACTIVE) {
+      setIsDragged(true)
+    } else if (state === State.END && Math.abs(translationX) >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
+      setThrownSide(side)
     } else if (state === State.END || state === State.CANCELLED) {
       springToRest(shift)
+      // A browser ends a drag with a click on the word or button under the pointer.
+      setTimeout(() => setIsDragged(false), LEAVE_MS)
     }
   }
 
@@ -70,7 +77,7 @@ const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
       onHandlerStateChange={settle}
     >
       <Animated.View style={{ flexGrow: 1, transform: [{ translateX: shift }, { rotate }] }}>
-        {children}
+        {children(isDragged)}
         {isDragged && stamp(true)}
         {isDragged && stamp(false)}
       </Animated.View>

@@ -1,5 +1,5 @@
 import { cardInView } from '../../models/deck'
-import { type Study, type StudyAction, deckInView, studyReducer } from '../../models/study'
+import { type Study, type StudyAction, activeDeck, studyReducer } from '../../models/study'
 import { useAppStore } from '../../store/hooks'
 import { answerUndone, phraseAnswered } from '../../store/progress'
 import { selectRecord } from '../../store/selectors'
@@ -14,7 +14,7 @@ export const useStudyActions = (study: Study, onChange: (study: Study) => void):
       return
     }
     onChange(next)
-    const deck = deckInView(study)
+    const deck = activeDeck(study)
     const card = action.type === 'undo' ? deck.turns.at(-1)?.card : cardInView(deck)
     if (!deck.graded || !card) {
       return

@@ -4,7 +4,7 @@ import { FONTS, HANZI_SIZES, LINE_HEIGHTS } from '../../constants/theme/fonts'
 import { BaseText } from './Latin'
 import { textStyle } from './textStyle'
 
-type HanziSize = keyof typeof HANZI_SIZES
+export type HanziSize = keyof typeof HANZI_SIZES
 
 type HanziLook = { $size?: HanziSize }
 

@@ -4,20 +4,19 @@ import type { ReactElement } from 'react'
 import type { RootScreenProps } from '../../@types/routes'
 import WithUnit from '../../components/WithUnit'
 import StudyDeck from '../../components/deck/StudyDeck'
+import { useStackedStudy } from '../../components/deck/useStackedStudy'
 import { labels } from '../../constants/wording'
 import { useCourseNavigation } from '../../hooks/useCourseNavigation'
-import { useFreshState } from '../../hooks/useFreshState'
 import { type CourseUnit, unitAfter } from '../../models/courseIndex'
 import { dealUnit } from '../../models/deck'
-import { startStudy } from '../../models/study'
 import { useAppSelector } from '../../store/hooks'
 import { selectUnitRecords } from '../../store/selectors'
 
 const UnitDeck = ({ unit }: { unit: CourseUnit }): ReactElement => {
   const { openUnit } = useCourseNavigation()
   const next = useAppSelector(state => unitAfter(state.course, unit))
-  const [study, setStudy] = useFreshState(state =>
-    startStudy(dealUnit(unit.phrases, selectUnitRecords(state, unit), state.clock, shuffle)),
+  const [study, setStudy] = useStackedStudy(state =>
+    dealUnit(unit.phrases, selectUnitRecords(state, unit), state.clock, shuffle),
   )
   return (
     <StudyDeck

@@ -3,21 +3,18 @@ import type { ReactElement } from 'react'
 import type { RootScreenProps } from '../../@types/routes'
 import NotFound from '../../components/NotFound'
 import StudyDeck from '../../components/deck/StudyDeck'
+import { useStackedStudy } from '../../components/deck/useStackedStudy'
 import { labels } from '../../constants/wording'
-import { useFreshState } from '../../hooks/useFreshState'
 import { isRight } from '../../models/quiz'
-import { startStudy } from '../../models/study'
 import { selectRecord } from '../../store/selectors'
 import { useAttempt } from './services/useAttempt'
 
 const MistakesScreen = ({ navigation, route: { params } }: RootScreenProps<'Mistakes'>): ReactElement => {
   const mistakes = useAttempt(params.attemptId)?.answers.filter(answer => !isRight(answer)) ?? []
-  const [study, setStudy] = useFreshState(state =>
-    startStudy(
-      mistakes
-        .flatMap(({ phraseId }) => state.course.phrasesById.get(phraseId) ?? [])
-        .map(phrase => ({ phrase, record: selectRecord(state, phrase.id) })),
-    ),
+  const [study, setStudy] = useStackedStudy(state =>
+    mistakes
+      .flatMap(({ phraseId }) => state.course.phrasesById.get(phraseId) ?? [])
+      .map(phrase => ({ phrase, record: selectRecord(state, phrase.id) })),
   )
   if (mistakes.length === 0) {
     return <NotFound />

@@ -5,11 +5,15 @@ import SessionDeck from './components/SessionDeck'
 import { useSession } from './services/useSession'
 
 const ReviewScreen = (): ReactElement | null => {
-  const { isInView, session, start, change } = useSession()
+  const { isInView, session, start, change, end } = useSession()
   if (!isInView) {
     return null
   }
-  return session ? <SessionDeck session={session} onChange={change} onStart={start} /> : <NothingDue onStart={start} />
+  return session ? (
+    <SessionDeck session={session} onChange={change} onEnd={end} onStart={start} />
+  ) : (
+    <NothingDue onStart={start} />
+  )
 }
 
 export default ReviewScreen

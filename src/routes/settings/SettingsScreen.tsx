@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import Chevron from 'lucide-static/icons/chevron-right.svg'
 import Bin from 'lucide-static/icons/trash-2.svg'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useCallback, useState } from 'react'
 
 import Band from '../../components/Band'
 import ConfirmDialog from '../../components/ConfirmDialog'
@@ -21,6 +21,7 @@ const SettingsScreen = (): ReactElement => {
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
   const [isConfirming, setIsConfirming] = useState(false)
+  useFocusEffect(useCallback(() => () => setIsConfirming(false), []))
 
   const reset = (): void => {
     setIsConfirming(false)

@@ -1,15 +1,14 @@
+import range from 'lodash/range'
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
-import { Row, Stack } from '../../../components/layout'
+import { Stack } from '../../../components/layout'
 import { Hanzi } from '../../../components/text/Hanzi'
 import { SPACE } from '../../../constants/theme/spacings'
 import { fill, labels } from '../../../constants/wording'
+import { writtenWords } from '../../../models/words'
 import { type Puzzle, type Round, firstEmptySlot, isSlotRight, placedIn } from '../services/round'
 import Square from './Square'
-
-// Kept together, so that punctuation never starts a line.
-const CHARACTER_AND_PUNCTUATION = /(.)([，。？！、：；]?)/g
 
 const Line = styled.View`
   flex-direction: row;
@@ -25,8 +24,12 @@ const Given = styled(Hanzi)`
   padding-top: 3px;
 `
 
-const Mistaken = styled(Hanzi)`
-  text-decoration-line: line-through;
+const Cluster = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  flex-shrink: 1;
+  align-items: flex-start;
+  column-gap: 2px;
 `
 
 type SentenceProps = { round: Round; puzzle: Puzzle; isChecked: boolean; onLift: (slot: number) => void }
@@ -36,10 +39,9 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
     const character = placedIn(round, slot)
     const isWrong = isChecked && !isSlotRight(round, slot)
     const mark = isWrong ? 'wrong' : 'right'
-    const Placed = isWrong ? Mistaken : Hanzi
     const openLine = character || slot === firstEmptySlot(round) ? 'highlight' : 'textMuted'
     return (
-      <Stack $centered $gap='none'>
+      <Stack key={`slot-${slot}`} $centered $gap='none'>
         <Square
           testID='slot'
           $fill={isChecked ? `${mark}Soft` : 'highlightSoft'}
@@ -51,9 +53,9 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
           disabled={isChecked}
           onPress={() => onLift(slot)}
         >
-          <Placed $size='word' $color={isChecked ? mark : 'text'}>
+          <Hanzi $size='word' $color={isChecked ? mark : 'text'}>
             {character}
-          </Placed>
+          </Hanzi>
         </Square>
         {isWrong && (
           <Hanzi $size='word' $color='right'>
@@ -66,20 +68,19 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
 
   return (
     <Line testID='sentence'>
-      {[...phrase.hanzi.matchAll(CHARACTER_AND_PUNCTUATION)].map(match => {
-        const [text, character = '', punctuation] = match
-        const slot = blanks.indexOf(match.index)
-        return slot < 0 ? (
-          <Given key={match.index} $size='word'>
-            {text}
-          </Given>
-        ) : (
-          <Row key={match.index} $gap='none' style={{ alignItems: 'flex-start' }}>
-            {blank(slot, character)}
-            <Given $size='word'>{punctuation}</Given>
-          </Row>
-        )
-      })}
+      {writtenWords(phrase).map(({ start, hanzi }) => (
+        <Cluster key={start}>
+          {range(start, start + hanzi.length).map(index =>
+            blanks.includes(index) ? (
+              blank(blanks.indexOf(index), phrase.hanzi.charAt(index))
+            ) : (
+              <Given key={index} $size='word'>
+                {phrase.hanzi.charAt(index)}
+              </Given>
+            ),
+          )}
+        </Cluster>
+      ))}
     </Line>
   )
 }

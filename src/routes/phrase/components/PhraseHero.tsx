@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 
 import BoxDot from '../../../components/BoxDot'
+import HeroPhrase from '../../../components/HeroPhrase'
 import PlayButton from '../../../components/PlayButton'
 import { describeTime } from '../../../components/dates'
 import { Panel, Row } from '../../../components/layout'
-import { Hanzi, heroSize } from '../../../components/text/Hanzi'
 import { Caption, Lead } from '../../../components/text/Latin'
 import { fill, labels } from '../../../constants/wording'
 import { usePhraseSound } from '../../../hooks/usePhraseSound'
@@ -29,9 +29,7 @@ const PhraseHero = ({ phrase }: { phrase: Phrase }): ReactElement => {
   const standing = useAppSelector(state => describeStanding(record, state.clock))
   return (
     <Panel $gap='sm' $centered>
-      <Hanzi $size={heroSize(phrase.hanzi)} $centered>
-        {phrase.hanzi}
-      </Hanzi>
+      <HeroPhrase phrase={phrase} />
       <Lead $color='highlight' $centered>
         {phrase.pinyin}
       </Lead>

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react'
 
 import Button from '../../../components/Button'
 import Feedback from '../../../components/Feedback'
+import HeroPhrase from '../../../components/HeroPhrase'
 import Page from '../../../components/Page'
 import PlayButton from '../../../components/PlayButton'
 import RepeatGuard from '../../../components/RepeatGuard'
 import TaskPanel from '../../../components/TaskPanel'
-import { Hanzi, heroSize } from '../../../components/text/Hanzi'
 import { Lead } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
 import { usePhraseSound } from '../../../hooks/usePhraseSound'
@@ -46,11 +46,7 @@ const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPa
     >
       <TaskPanel task={labels.quiz.tasks[type]}>
         {type === 'audio' && <PlayButton onPress={play} />}
-        {type === 'meaning' && (
-          <Hanzi testID='prompt' $size={heroSize(phrase.hanzi)} $centered>
-            {phrase.hanzi}
-          </Hanzi>
-        )}
+        {type === 'meaning' && <HeroPhrase testID='prompt' phrase={phrase} />}
         {type === 'pinyin' && (
           <Lead testID='prompt' $centered>
             {phrase.english}

@@ -5,16 +5,21 @@ import type { NextStep } from '../../../components/deck/Summary'
 import { fill, labels } from '../../../constants/wording'
 import { useCourseNavigation } from '../../../hooks/useCourseNavigation'
 import { REVIEW_SIZE } from '../../../models/schedule'
-import type { Study } from '../../../models/study'
+import { type Study, isAtSummary } from '../../../models/study'
 import { useAppSelector } from '../../../store/hooks'
 import { selectDueCount, selectLaterTodayCount } from '../../../store/selectors'
-import { type Session, type SessionKind, isAtSummary } from '../services/session'
+import { type Session, type SessionKind } from '../services/session'
 
-type SessionDeckProps = { session: Session; onChange: (study: Study) => void; onStart: (kind: SessionKind) => void }
+type SessionDeckProps = {
+  session: Session
+  onChange: (study: Study) => void
+  onEnd: () => void
+  onStart: (kind: SessionKind) => void
+}
 
-const SessionDeck = ({ session, onChange, onStart }: SessionDeckProps): ReactElement => {
+const SessionDeck = ({ session, onChange, onEnd, onStart }: SessionDeckProps): ReactElement => {
   const { openHome } = useCourseNavigation()
-  const atSummary = isAtSummary(session)
+  const atSummary = isAtSummary(session.study)
   const due = useAppSelector(state => (atSummary ? selectDueCount(state) : 0))
   const laterToday = useAppSelector(state => (atSummary ? selectLaterTodayCount(state) : 0))
 
@@ -37,6 +42,7 @@ const SessionDeck = ({ session, onChange, onStart }: SessionDeckProps): ReactEle
     if (session.kind !== 'due' && (session.kind === 'weak' || !atSummary)) {
       onStart('due')
     } else {
+      onEnd()
       openHome()
     }
   }

@@ -1,7 +1,7 @@
 import { type Card, cardInView } from '../../../models/deck'
 import { REVIEW_SIZE, dealReview, endOfDay, mostOverdue, weakPhrases } from '../../../models/schedule'
 import type { Shuffle } from '../../../models/shuffle'
-import { type Study, deckInView, startStudy } from '../../../models/study'
+import { type Study, isAtSummary, startStudy, toLookAgain } from '../../../models/study'
 import type { AppState } from '../../../store/createStore'
 import { selectDueCount, selectRecord, selectSchedules } from '../../../store/selectors'
 
@@ -21,7 +21,13 @@ export const startSession = (kind: SessionKind, state: AppState, shuffle: Shuffl
     : undefined
 }
 
-export const isAtSummary = (session: Session): boolean => !cardInView(deckInView(session.study))
+/** What is still worth showing when the learner comes back from another tab. */
+export const resumable = (session: Session | undefined, state: AppState): Session | undefined => {
+  if (!session || (session.kind !== 'due' && selectDueCount(state) > 0)) {
+    return undefined
+  }
+  return isAtSummary(session.study) && toLookAgain(session.study).length === 0 ? undefined : session
+}
 
 const followAnswers = (session: Session, state: AppState): Session | undefined => {
   const { deck } = session.study

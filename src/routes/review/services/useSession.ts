@@ -4,8 +4,9 @@ import { useCallback, useState } from 'react'
 
 import { useFreshState } from '../../../hooks/useFreshState'
 import type { Study } from '../../../models/study'
+import { clockRead } from '../../../store/clock'
 import { useAppStore } from '../../../store/hooks'
-import { type Session, type SessionKind, isAtSummary, startSession, syncSession } from './session'
+import { type Session, type SessionKind, resumable, startSession, syncSession } from './session'
 
 type ReviewSession = {
   /** False behind another tab, where the session may be out of date. */
@@ -13,6 +14,8 @@ type ReviewSession = {
   session: Session | undefined
   start: (kind: SessionKind) => void
   change: (study: Study) => void
+  /** Drops the session, just before leaving the tab. */
+  end: () => void
 }
 
 export const useSession = (): ReviewSession => {
@@ -22,14 +25,15 @@ export const useSession = (): ReviewSession => {
 
   useFocusEffect(
     useCallback(() => {
+      store.dispatch(clockRead())
       const sync = (): void => setSession(current => syncSession(current, store.getState(), shuffle))
+      setSession(current => resumable(current, store.getState()))
       sync()
       setIsInView(true)
       const unsubscribe = store.subscribe(sync)
       return () => {
         unsubscribe()
         setIsInView(false)
-        setSession(current => (current && isAtSummary(current) ? undefined : current))
       }
     }, [setSession, store]),
   )
@@ -39,5 +43,9 @@ export const useSession = (): ReviewSession => {
     session,
     start: kind => setSession(startSession(kind, store.getState(), shuffle)),
     change: study => setSession(current => current && { ...current, study }),
+    end: () => {
+      setIsInView(false)
+      setSession(undefined)
+    },
   }
 }

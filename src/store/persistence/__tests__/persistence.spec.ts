@@ -189,7 +189,7 @@ describe('writing', () => {
       fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async steps => {
         let storage = createMemoryStorage(savedRows(veteran(phrases.slice(0, 40), 98, NOW)))
         let store = await openStore(storage)
-        let undos: ReturnType<typeof answerUndone>[] = []
+        const undos: ReturnType<typeof answerUndone>[] = []
         let isBroken = false
         // The model: storage holds the state as it was after the last change made while writes worked.
         let saved = savedPart(store)
@@ -202,7 +202,7 @@ describe('writing', () => {
             round: () => roundFinished({ level: 1, unit: 1, correct: 3, total: 10 }),
             switch: () => switchSet({ name: 'haptics', on: !before.settings.haptics }),
             reset: () => {
-              undos = []
+              undos.length = 0
               return progressReset()
             },
           }
@@ -213,7 +213,7 @@ describe('writing', () => {
           } else if (next.kind === 'kill') {
             storage = createMemoryStorage(storage.rows)
             store = await openStore(storage)
-            undos = []
+            undos.length = 0
             // eslint-disable-next-line jest/no-conditional-expect
             expect(savedPart(store)).toEqual(saved)
           } else if (next.kind === 'break' || next.kind === 'mend') {
