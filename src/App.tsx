@@ -1,5 +1,4 @@
-import once from 'lodash/once'
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context'
@@ -25,10 +24,9 @@ export const openStore = (content: unknown, storage: KeyValueStorage): AppStore 
   return course && createStore(course, storage)
 }
 
-// Android remounts the app without ending its process, and two stores would write over each other.
-const deviceStore = once(() => openStore(pack, deviceStorage))
+type AppWithProps = { store: AppStore | undefined; onReadAgain: () => void }
 
-export const AppWith = ({ store }: { store: AppStore | undefined }): ReactElement => {
+export const AppWith = ({ store, onReadAgain }: AppWithProps): ReactElement => {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
   useEffect(() => watchReducedMotion(), [])
 
@@ -38,7 +36,7 @@ export const AppWith = ({ store }: { store: AppStore | undefined }): ReactElemen
         <ThemeProvider theme={theme}>
           {store ? (
             <Provider store={store}>
-              <StorageGate>
+              <StorageGate onReadAgain={onReadAgain}>
                 <CrashBoundary>{hasRecovered => <Navigator atHome={hasRecovered} />}</CrashBoundary>
               </StorageGate>
               <Toasts />
@@ -52,6 +50,17 @@ export const AppWith = ({ store }: { store: AppStore | undefined }): ReactElemen
   )
 }
 
-const App = (): ReactElement => <AppWith store={deviceStore()} />
+// Android remounts the app without ending its process, and two working stores would write over each other.
+let opened: AppStore | undefined
+
+const openDeviceStore = (): AppStore | undefined => {
+  opened = openStore(pack, deviceStorage)
+  return opened
+}
+
+const App = (): ReactElement => {
+  const [store, setStore] = useState(() => opened ?? openDeviceStore())
+  return <AppWith store={store} onReadAgain={() => setStore(openDeviceStore())} />
+}
 
 export default App

@@ -123,6 +123,7 @@ describe('the deck', () => {
     ['right', 150, 0, 3],
     ['left', -150, 0, 1],
     ['as a quick flick', 50, 900, 3],
+    ['that stops dead', 110, -300, 3],
     ['too short', 60, 0, 2],
     ['thrown back', 110, -900, 2],
   ])('reads a swipe %s', async (_, distance, velocity, box) => {

@@ -76,6 +76,16 @@ describe('a quiz', () => {
     expect(record(id)?.seenCount).toBe(1)
   })
 
+  it('is saved by its last answer', async () => {
+    const app = await renderApp()
+    await openActivity('Quiz')
+    await takeQuiz(9, 9)
+    await tap(screen.getAllByTestId('option')[0])
+    await tapButton('Close')
+    expect(button('Flashcards')).toBeOnTheScreen()
+    expect((await restartApp(app)).store.getState().attempts).toMatchObject([{ total: 10 }])
+  })
+
   it('carries on when leaving is cancelled', async () => {
     await renderApp()
     await openActivity('Quiz')

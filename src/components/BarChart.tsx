@@ -4,7 +4,7 @@ import Svg, { G, Rect, Text } from 'react-native-svg'
 import { useTheme } from 'styled-components/native'
 
 import type { ColorRole } from '../constants/theme/colors'
-import { FONTS, FONT_SIZES } from '../constants/theme/fonts'
+import { TYPEFACES, TEXT_SIZES } from '../constants/theme/fonts'
 import { SPACE } from '../constants/theme/spacings'
 import { Panel } from './layout'
 import { Caption, Strong } from './text/Latin'
@@ -30,8 +30,8 @@ const BarChart = ({ title, bars, note, top, slots }: BarChartProps): ReactElemen
       y={y}
       fill={colors[role]}
       textAnchor='middle'
-      fontFamily={FONTS.bold}
-      fontSize={FONT_SIZES.fine}
+      fontFamily={TYPEFACES.bold}
+      fontSize={TEXT_SIZES.fine}
     >
       {text}
     </Text>

@@ -1,4 +1,3 @@
-import Cross from 'lucide-static/icons/x.svg'
 import type { ReactElement, ReactNode } from 'react'
 import styled from 'styled-components/native'
 
@@ -6,7 +5,7 @@ import { SPACE } from '../constants/theme/spacings'
 import { fill, labels } from '../constants/wording'
 import { useAnnouncement } from '../hooks/useAnnouncement'
 import Bar from './Bar'
-import IconButton from './IconButton'
+import CloseButton from './CloseButton'
 import TopBar from './TopBar'
 import { Capitals } from './text/Latin'
 
@@ -27,7 +26,7 @@ const ExerciseBar = ({ title, done, total, onClose, children }: ExerciseBarProps
   return (
     <>
       <TopBar ground='page'>
-        <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onClose} />
+        <CloseButton onPress={onClose} />
         <Title role='heading' $color='primary' numberOfLines={1}>
           {title}
         </Title>

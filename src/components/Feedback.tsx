@@ -23,7 +23,7 @@ const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
     <Entrance>
       <ScrollView style={{ maxHeight }}>
         <Stack role='status'>
-          <Verdict right={right} />
+          <Verdict loud right={right} />
           <PhrasePanel phrase={phrase} onPlay={onPlay} />
         </Stack>
       </ScrollView>

@@ -41,8 +41,10 @@ const Content = styled.View`
 const Foot = styled.View<{ $tint?: ColorRole }>`
   justify-content: flex-end;
   background-color: ${({ theme, $tint = 'page' }) => theme.colors[$tint]};
-  border-top-left-radius: ${RADIUS.sheet}px;
-  border-top-right-radius: ${RADIUS.sheet}px;
+  border-top-left-radius: ${({ $tint }) => ($tint ? RADIUS.sheet : 0)}px;
+  border-top-right-radius: ${({ $tint }) => ($tint ? RADIUS.sheet : 0)}px;
+  border-top-width: ${({ $tint }) => ($tint ? 0 : 1)}px;
+  border-color: ${color('border')};
 `
 
 const Actions = styled(Column)`
@@ -50,7 +52,7 @@ const Actions = styled(Column)`
   padding: ${SPACE.sm}px ${SPACE.md}px;
 `
 
-const BESIDE = { width: '36%', borderTopRightRadius: 0 } as const
+const BESIDE = { width: '36%', borderTopRightRadius: 0, borderTopWidth: 0 } as const
 
 type PageProps = {
   header?: ReactNode

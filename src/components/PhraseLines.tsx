@@ -8,7 +8,7 @@ const PhraseLines = ({ phrase }: { phrase: Phrase }): ReactElement => (
   <>
     <Hanzi>{phrase.hanzi}</Hanzi>
     <Pinyin>{phrase.pinyin}</Pinyin>
-    <Body>{phrase.english}</Body>
+    <Body $color='textMuted'>{phrase.english}</Body>
   </>
 )
 

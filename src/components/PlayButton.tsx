@@ -18,7 +18,7 @@ const Disc = styled(Touchable)<{ $size: number }>`
   align-items: center;
   justify-content: center;
   border-radius: ${RADIUS.pill}px;
-  background-color: ${color('accent')};
+  background-color: ${color('play')};
 `
 
 const PlayButton = ({ onPress, small }: { onPress: () => void; small?: boolean }): ReactElement => {

@@ -10,7 +10,7 @@ import Notice from './Notice'
 import { Strong } from './text/Latin'
 
 /** Shows its children only once the saved progress has been read, or knowingly erased. */
-const StorageGate = ({ children }: { children: ReactNode }): ReactNode => {
+const StorageGate = ({ onReadAgain, children }: { onReadAgain: () => void; children: ReactNode }): ReactNode => {
   const status = useAppSelector(state => state.storageStatus)
   const dispatch = useAppDispatch()
   const [isConfirming, setIsConfirming] = useState(false)
@@ -27,7 +27,7 @@ const StorageGate = ({ children }: { children: ReactNode }): ReactNode => {
       return (
         <Notice message={notices.unreadable}>
           {restartApp ? (
-            <Button label={notices.restart} onPress={restartApp} />
+            <Button label={notices.restart} onPress={() => restartApp?.(onReadAgain)} />
           ) : (
             <Strong $centered>{notices.restartByHand}</Strong>
           )}

@@ -33,7 +33,7 @@ const Toasts = (): ReactElement | null => {
         onDismiss={() => dispatch(toastHidden())}
         pointerEvents='none'
         wrapperStyle={{ top: top + SIZE.bar, alignItems: 'center' }}
-        style={{ backgroundColor: colors.text }}
+        style={{ backgroundColor: colors.text, borderRadius: SIZE.target / 2 }}
       >
         <Strong role='alert' $color='card'>
           {labels.toasts[toast]}

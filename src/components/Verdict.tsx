@@ -5,17 +5,20 @@ import type { ReactElement } from 'react'
 import { labels } from '../constants/wording'
 import Icon from './Icon'
 import { Row } from './layout'
-import { Strong } from './text/Latin'
+import { Heading, Strong } from './text/Latin'
 
 export const VerdictIcon = ({ right }: { right: boolean }): ReactElement => (
   <Icon drawing={right ? CircleCheck : CircleCross} color={right ? 'right' : 'wrong'} />
 )
 
-const Verdict = ({ right }: { right: boolean }): ReactElement => (
-  <Row $gap='xs'>
-    <VerdictIcon right={right} />
-    <Strong $color={right ? 'right' : 'wrong'}>{right ? labels.common.right : labels.common.wrong}</Strong>
-  </Row>
-)
+const Verdict = ({ right, loud }: { right: boolean; loud?: boolean }): ReactElement => {
+  const Text = loud ? Heading : Strong
+  return (
+    <Row $gap='xs' style={loud && { justifyContent: 'center' }}>
+      <VerdictIcon right={right} />
+      <Text $color={right ? 'right' : 'wrong'}>{right ? labels.common.right : labels.common.wrong}</Text>
+    </Row>
+  )
+}
 
 export default Verdict

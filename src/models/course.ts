@@ -1,7 +1,7 @@
 /* eslint-disable no-magic-numbers */
 export const LEVELS = [1, 2, 3, 4, 5, 6] as const
 /* eslint-enable no-magic-numbers */
-export const UNIT_SIZE = 20
+export const PHRASES_PER_UNIT = 20
 export const COURSE_SIZE = 1500
 
 export type UnitRef = { level: number; unit: number }
@@ -37,4 +37,4 @@ const ORDER_DIGITS = 4
 export const phraseIdOf = (level: number, order: number): string =>
   `h${level}-${String(order).padStart(ORDER_DIGITS, '0')}`
 
-export const unitOfOrder = (order: number): number => Math.ceil(order / UNIT_SIZE)
+export const unitOfOrder = (order: number): number => Math.ceil(order / PHRASES_PER_UNIT)

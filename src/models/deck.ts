@@ -8,7 +8,7 @@ import type { Shuffle } from './shuffle'
 /** `record` is the phrase's progress when it was dealt, which Undo restores. */
 export type Card = { phrase: Phrase; record: PhraseProgress | undefined }
 
-export type Turn = { card: Card; knew: boolean }
+type Turn = { card: Card; knew: boolean }
 
 export type Deck = {
   /** An ungraded deck moves no box, and repeats each card until it is known. */

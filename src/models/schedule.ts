@@ -11,7 +11,7 @@ const FORECAST_DAYS = 7
 
 export type UnitRecords = Record<string, PhraseProgress>
 
-export type Scheduled = { phrase: Phrase; record: PhraseProgress; dueTime: number }
+type Scheduled = { phrase: Phrase; record: PhraseProgress; dueTime: number }
 
 /** A unit's studied phrases, soonest due first. An answer rebuilds only its own unit's. */
 export type UnitSchedule = { cards: Scheduled[]; boxCounts: number[] }

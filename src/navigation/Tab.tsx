@@ -26,14 +26,18 @@ const TABS: Record<keyof TabRoutes, { label: string; drawing: Drawing }> = {
 // VoiceOver has no tab role.
 const ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
-const Target = styled(Touchable)<{ $selected: boolean }>`
+const Target = styled(Touchable)`
   flex: 1;
-  min-height: ${SIZE.bar}px;
+  min-height: ${SIZE.bar + SPACE.xxs}px;
   align-items: center;
   justify-content: center;
   gap: 2px;
-  border-top-width: 3px;
-  border-top-color: ${({ theme, $selected }) => theme.colors[$selected ? 'accent' : 'band']};
+`
+
+const Pill = styled.View<{ $selected: boolean }>`
+  padding: 2px ${SPACE.md}px;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ theme, $selected }) => theme.colors[$selected ? 'bandSelected' : 'band']};
 `
 
 const Badge = styled.View`
@@ -55,13 +59,14 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
   return (
     <Target
       role={ROLE}
-      $selected={selected}
       aria-selected={selected}
       aria-label={count > 0 ? fill(labels.tabs.reviewDue, { count }) : label}
       testID={`tab-${label.toLowerCase()}`}
       onPress={onPress}
     >
-      <Icon drawing={drawing} color={tint} />
+      <Pill $selected={selected}>
+        <Icon drawing={drawing} color={tint} />
+      </Pill>
       <Fine $color={tint}>{label}</Fine>
       {count > 0 && (
         <Badge>

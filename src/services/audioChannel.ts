@@ -1,7 +1,7 @@
 /** Some loads never call back. A bundled clip takes milliseconds, so by now it is not coming. */
 export const LOAD_TIMEOUT_MS = 5000
 
-export type ClipEvents = { onStart: () => void; onEnd: () => void; onError: () => void }
+type ClipEvents = { onStart: () => void; onEnd: () => void; onError: () => void }
 
 /**
  * Loads and plays a clip on one platform, and reports no event before it returns.

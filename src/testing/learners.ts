@@ -57,7 +57,7 @@ export const attemptsOf = (phrases: Phrase[], count: number, now: number): Packe
     })
   })
 
-export const roundsOf = (count: number, now: number): GameRound[] =>
+const roundsOf = (count: number, now: number): GameRound[] =>
   range(count).map(index => ({
     id: uuidOf(index),
     level: 1,

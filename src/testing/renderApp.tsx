@@ -42,13 +42,13 @@ export const setAppState = (status: AppStateStatus): Promise<void> =>
 
 type Start = { learner?: Learner; storage?: MemoryStorage; content?: unknown }
 
-export type RunningApp = { store: AppStore; storage: MemoryStorage; record: (id: string) => PhraseProgress | undefined }
+type RunningApp = { store: AppStore; storage: MemoryStorage; record: (id: string) => PhraseProgress | undefined }
 
 /** The real app, with its store and navigators, over stand-ins for the device. */
 export const renderApp = async ({ learner, content = pack, ...start }: Start = {}): Promise<RunningApp> => {
   const storage = start.storage ?? createMemoryStorage(learner && savedRows(learner))
   const store = openStore(content, storage) as AppStore
-  render(<AppWith store={store} />)
+  render(<AppWith store={store} onReadAgain={jest.fn()} />)
   await wait(0)
   await wait(0)
   return { store, storage, record: id => selectRecord(store.getState(), id) }

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util'
 
 import { CLIPS, PACK } from './paths'
 
-export type Options = { pack: string; out: string; jobs: number }
+type Options = { pack: string; out: string; jobs: number }
 
 const USAGE = 'Usage: npm run audio -- [--pack PATH --out DIR] [--jobs N]'
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { LEVELS, UNIT_SIZE, type Unit, unitOfOrder } from '../../src/models/course'
+import { LEVELS, PHRASES_PER_UNIT, type Unit, unitOfOrder } from '../../src/models/course'
 import { type Glossary, readGlossary } from './glossary'
 import { type PhraseLine, readPhraseLine } from './phraseLine'
 import { type SourceLine, check, readEach, readLines } from './sourceFile'
@@ -48,15 +48,15 @@ export const readLevel = ({
       units.push({ level, unit: units.length + 1, title })
       check(title && line !== sourceLines.at(-1), 'a unit needs a title and phrases')
       check(
-        count === (units.length - 1) * UNIT_SIZE,
-        `a unit starts after every ${UNIT_SIZE} phrases, not after ${count}`,
+        count === (units.length - 1) * PHRASES_PER_UNIT,
+        `a unit starts after every ${PHRASES_PER_UNIT} phrases, not after ${count}`,
       )
       return []
     }
     count += 1
     const phrase = readPhraseLine(line.text)
     check(phrase.order === count, `is numbered ${phrase.order} where ${count} belongs`)
-    check(count % UNIT_SIZE !== 1 || units.length >= unitOfOrder(count), 'needs a "# Title" line before it')
+    check(count % PHRASES_PER_UNIT !== 1 || units.length >= unitOfOrder(count), 'needs a "# Title" line before it')
     return [{ ...line, ...phrase }]
   }).flat()
   check(lines.length > 0, `${phrasesPath}: has no phrases`)

@@ -11,7 +11,7 @@ const TELLTALE_HANZI = '直骨今画门'
 const CHINESE_SIGN = /[\p{Script=Han}\u3000-\u303f\uff00-\uffef]/u
 
 /** The distinct signs of the app's text, by the font that draws them. */
-export type Signs = { chinese: string[]; latin: string[] }
+type Signs = { chinese: string[]; latin: string[] }
 
 const stringsIn = (value: unknown): string[] => {
   if (typeof value === 'string') {

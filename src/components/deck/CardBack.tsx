@@ -25,7 +25,7 @@ const Words = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
   justify-content: center;
-  row-gap: ${SPACE.xs}px;
+  row-gap: ${SPACE.md}px;
 `
 
 // Keeps its height, so that the words do not move under the finger.

@@ -1,4 +1,3 @@
-import Cross from 'lucide-static/icons/x.svg'
 import type { ReactElement, ReactNode } from 'react'
 
 import { fill, labels } from '../../constants/wording'
@@ -6,12 +5,12 @@ import { answeredCount, missedCards } from '../../models/deck'
 import { type Study, toLookAgain } from '../../models/study'
 import Button, { type ButtonProps } from '../Button'
 import ButtonRow from '../ButtonRow'
-import IconButton from '../IconButton'
+import Cheer from '../Cheer'
+import CloseButton from '../CloseButton'
 import Page from '../Page'
 import RepeatGuard from '../RepeatGuard'
 import TopBar from '../TopBar'
 import { Fill, Panel, Row } from '../layout'
-import { Hanzi } from '../text/Hanzi'
 import { Body, Figure, Heading, SectionTitle, Strong } from '../text/Latin'
 import MissedPhrase from './MissedPhrase'
 
@@ -56,7 +55,7 @@ const Summary = ({ study, nextStep, undoButton, onLookAgain, onDone }: SummaryPr
       header={
         <TopBar ground='page'>
           <RepeatGuard step='summary'>
-            <IconButton drawing={Cross} label={labels.common.close} color='primary' onPress={onDone} />
+            <CloseButton onPress={onDone} />
           </RepeatGuard>
           <Fill>
             <Heading $centered>{deck.closed ? labels.summary.closed : labels.summary.finished}</Heading>
@@ -72,9 +71,7 @@ const Summary = ({ study, nextStep, undoButton, onLookAgain, onDone }: SummaryPr
       }
     >
       <Panel $gap='md'>
-        <Hanzi aria-hidden $size='medium' $centered>
-          {known > missed.length ? labels.summary.cheer : labels.summary.encourage}
-        </Hanzi>
+        <Cheer score={{ correct: known, total: known + missed.length }} />
         <Row>
           {tally(known, labels.summary.known, 'right')}
           {tally(missed.length, labels.deck.again, 'wrong')}

@@ -14,6 +14,8 @@ const GRADE_DISTANCE = 96
 const SHORTEST_FLICK = 32
 /** A flick counts as far as it would travel in this time. */
 const COAST_SECONDS = 0.12
+/** A finger that stops dead reads as moving back at up to this speed. */
+const JOLT_SPEED = 600
 const LEAVE_MS = 120
 
 const Stamp = styled(Animated.View)<{ $knew: boolean }>`
@@ -41,10 +43,11 @@ const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
 
   const settle = ({ nativeEvent: { state, translationX, velocityX } }: PanGestureHandlerStateChangeEvent): void => {
     const side = Math.sign(translationX)
-    const reach = side * (translationX + velocityX * COAST_SECONDS)
+    const [distance, speed] = [side * translationX, side * velocityX]
+    const reach = distance + (speed < 0 && speed > -JOLT_SPEED ? 0 : speed * COAST_SECONDS)
     if (state === State.ACTIVE) {
       setIsDragged(true)
-    } else if (state === State.END && Math.abs(translationX) >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
+    } else if (state === State.END && distance >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
       setThrownSide(side)
     } else if (state === State.END || state === State.CANCELLED) {
       springToRest(shift)

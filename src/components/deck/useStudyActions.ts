@@ -1,30 +1,30 @@
+import { useRef } from 'react'
+
 import { cardInView } from '../../models/deck'
 import { type Study, type StudyAction, activeDeck, studyReducer } from '../../models/study'
-import { useAppStore } from '../../store/hooks'
+import { useAppDispatch } from '../../store/hooks'
 import { answerUndone, phraseAnswered } from '../../store/progress'
-import { selectRecord } from '../../store/selectors'
 
 /** Applies an action to the study, and saves or restores the answer that it stands for. */
 export const useStudyActions = (study: Study, onChange: (study: Study) => void): ((action: StudyAction) => void) => {
-  const store = useAppStore()
+  const dispatch = useAppDispatch()
+  // Two presses can arrive before one render, and only the first may count.
+  const actedOn = useRef<Study>(undefined)
 
   return action => {
     const next = studyReducer(study, action)
-    if (next === study) {
+    if (next === study || actedOn.current === study) {
       return
     }
+    actedOn.current = study
     onChange(next)
+
     const deck = activeDeck(study)
     const card = action.type === 'undo' ? deck.turns.at(-1)?.card : cardInView(deck)
-    if (!deck.graded || !card) {
-      return
-    }
-    if (action.type === 'undo') {
-      store.dispatch(answerUndone({ phraseId: card.phrase.id, record: card.record }))
-    }
-    // Two presses can arrive before one render; only the first finds the record as it was dealt.
-    if (action.type === 'answer' && selectRecord(store.getState(), card.phrase.id) === card.record) {
-      store.dispatch(phraseAnswered(card.phrase.id, action.knew))
+    if (deck.graded && card && action.type === 'answer') {
+      dispatch(phraseAnswered(card.phrase.id, action.knew))
+    } else if (deck.graded && card && action.type === 'undo') {
+      dispatch(answerUndone({ phraseId: card.phrase.id, record: card.record }))
     }
   }
 }

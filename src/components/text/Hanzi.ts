@@ -1,6 +1,6 @@
 import styled from 'styled-components/native'
 
-import { FONTS, HANZI_SIZES, LINE_HEIGHTS } from '../../constants/theme/fonts'
+import { TYPEFACES, HANZI_SIZES, LINE_HEIGHTS } from '../../constants/theme/fonts'
 import { BaseText } from './Latin'
 import { textStyle } from './textStyle'
 
@@ -31,7 +31,7 @@ export const Hanzi = styled(BaseText).attrs<HanziLook>(({ $size = 'row' }) => ({
 }))`
   ${({ $size = 'row' }) =>
     textStyle(
-      HANZI_SIZES[$size] > HANZI_SIZES.tile ? FONTS.hanziBold : FONTS.hanzi,
+      HANZI_SIZES[$size] > HANZI_SIZES.tile ? TYPEFACES.hanziBold : TYPEFACES.hanzi,
       HANZI_SIZES[$size],
       LINE_HEIGHTS.normal,
       scaleLimit($size),

@@ -11,14 +11,16 @@ export const LIGHT_COLORS = {
   onPrimary: '#ffffff',
   accent: '#cf3f38',
   onAccent: '#ffffff',
+  play: '#ea5a52',
+  bandSelected: '#2e3f7f',
   highlight: '#2f4bd0',
   highlightSoft: '#e8edfd',
   learning: '#a5b5f3',
   track: '#e4e8f1',
-  right: '#0b6633',
-  rightSoft: '#cdf3d9',
-  wrong: '#a3211a',
-  wrongSoft: '#fdddda',
+  right: '#095c2d',
+  rightSoft: '#b9f0cb',
+  wrong: '#991d16',
+  wrongSoft: '#fdd2ce',
   box0: '#e4e8f1',
   box1: '#fbc4bf',
   box2: '#fcdc9a',
@@ -26,6 +28,9 @@ export const LIGHT_COLORS = {
   box4: '#a3e6bd',
   box5: '#58cc8b',
 }
+
+/** Behind a white numeral, in light and dark alike. */
+export const LEVEL_COLORS = ['#0c8f8a', '#2c7fd1', '#4f63dd', '#8354cf', '#c2478f', '#d4553a']
 
 export type ColorRole = keyof typeof LIGHT_COLORS
 
@@ -42,6 +47,8 @@ export const DARK_COLORS: Record<ColorRole, string> = {
   onPrimary: '#0b1433',
   accent: '#ff8a82',
   onAccent: '#2b0604',
+  play: '#ff8a82',
+  bandSelected: '#32458a',
   highlight: '#97abff',
   highlightSoft: '#212c54',
   learning: '#48599f',

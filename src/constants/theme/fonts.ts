@@ -1,12 +1,12 @@
 // One family per weight: with fontWeight, a phone falls back to its system font.
-export const FONTS = {
+export const TYPEFACES = {
   regular: 'SourceSans3-Regular',
   bold: 'SourceSans3-SemiBold',
   hanzi: 'NotoSansSC-Regular',
   hanziBold: 'NotoSansSC-Medium',
 } as const
 
-export const FONT_SIZES = { fine: 12, caption: 14, body: 16, pinyin: 18, lead: 20, figure: 44 } as const
+export const TEXT_SIZES = { fine: 12, caption: 14, body: 16, pinyin: 18, lead: 20, figure: 44 } as const
 
 export const HANZI_SIZES = { row: 22, tile: 26, word: 30, long: 32, medium: 40, short: 56 } as const
 

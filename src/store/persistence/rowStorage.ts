@@ -2,10 +2,10 @@ import noop from 'lodash/noop'
 
 import type { KeyValueStorage } from '../../services/storage'
 import { type RowChange, changedRows, headRow } from './changedRows'
-import { HEAD_KEY, KEY_PREFIX, NOTHING_SAVED, type SavedState, generationPrefix } from './format'
+import { HEAD_KEY, KEY_PREFIX, NOTHING_SAVED, type SavedState, generationPrefix, rowKey } from './format'
 import { readRows } from './readRows'
 
-export type RowStorage = {
+type RowStorage = {
   read: () => Promise<SavedState | undefined>
   write: (state: SavedState) => Promise<void>
 }
@@ -36,7 +36,9 @@ export const createRowStorage = (storage: KeyValueStorage): RowStorage => {
   // The head goes first: it names the generation, so it alone commits a reset.
   const drain = async (): Promise<void> => {
     const head = unwritten.get(HEAD_KEY)
-    const [first] = unwritten
+    // Boxes before history, so that a page too large for a full store does not hold them back.
+    const rows = [...unwritten]
+    const first = rows.find(([key]) => key.startsWith(rowKey(latest.generation, 'progress', ''))) ?? rows[0]
     if (head) {
       await writeRow([HEAD_KEY, head])
     } else if (sweptFor !== latest.generation) {

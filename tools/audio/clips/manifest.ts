@@ -3,10 +3,10 @@ import { join } from 'node:path'
 import { readIfPresent, sha256Of, writeWhole } from '../files'
 import type { Clip } from './clip'
 
-export type Entry = { file: string; says: string; key: string; sha256: string }
+type Entry = { file: string; says: string; key: string; sha256: string }
 
 /** By phrase id. */
-export type Manifest = Map<string, Entry>
+type Manifest = Map<string, Entry>
 
 export const readManifest = (path: string): Manifest => {
   try {

@@ -8,7 +8,7 @@ import { entryOf, readIntact, readManifest, staleClips, writeManifest } from './
 
 export type Studio = { record: (script: Script) => Promise<Buffer>; close: () => Promise<void> }
 
-export type Update = {
+type Update = {
   phrases: PhraseToSay[]
   folder: string
   manifestPath: string
@@ -19,7 +19,7 @@ export type Update = {
   onRecorded: (clip: Clip, done: number, total: number) => void
 }
 
-export type Outcome = { kept: number; reused: number; recorded: number; removed: number }
+type Outcome = { kept: number; reused: number; recorded: number; removed: number }
 
 const recordAll = async (
   clips: Clip[],

@@ -4,7 +4,7 @@ import type { Script } from './script'
 import { startOf } from './timing'
 
 /** A value for each frame. */
-export type Prosody = { pitch: Float32Array; energy: Float32Array }
+type Prosody = { pitch: Float32Array; energy: Float32Array }
 
 /** Silences the punctuation inside a phrase. However long a comma is made, the model often hums through it. */
 export const withPauses = ({ syllables }: Script, lengths: Float32Array, { pitch, energy }: Prosody): Prosody => {

@@ -1,7 +1,7 @@
 import type { Tone } from '../../../src/models/pinyin'
 import type { SpokenSyllable } from '../../../src/models/toneChange'
 
-export type Spelling = {
+type Spelling = {
   phonemes: string
   /** How many of the phonemes are a voiceless initial, which carries no tone. */
   voiceless: number

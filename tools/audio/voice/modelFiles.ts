@@ -5,7 +5,7 @@ import { sha256Of, writeWhole } from '../files'
 import { MODEL_CACHE, VOICE } from '../paths'
 import { RECIPE } from '../recipe'
 
-export type ModelFile = { path: string; sha256: string; url?: string }
+type ModelFile = { path: string; sha256: string; url?: string }
 
 const REPOSITORY = 'https://huggingface.co/onnx-community/Kokoro-82M-v1.0-ONNX/resolve/main'
 

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react'
 
-import Button from '../../../components/Button'
 import ExerciseBar from '../../../components/ExerciseBar'
-import Feedback from '../../../components/Feedback'
-import Page from '../../../components/Page'
-import RepeatGuard from '../../../components/RepeatGuard'
+import ExercisePage from '../../../components/ExercisePage'
 import TaskPanel from '../../../components/TaskPanel'
 import { Lead, Pinyin } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
 import { usePhraseSound } from '../../../hooks/usePhraseSound'
 import { vibrateForSuccess } from '../../../services/haptics'
+import { roundFinished } from '../../../store/history'
 import { useAppDispatch, useAppSelector } from '../../../store/hooks'
 import { phraseAnswered } from '../../../store/progress'
-import { type Puzzle, type Round, type RoundAction, firstEmptySlot } from '../services/round'
+import { type Puzzle, type Round, type RoundAction, firstEmptySlot, scoreOf } from '../services/round'
 import Sentence from './Sentence'
 import TileBank from './TileBank'
 
@@ -31,12 +29,15 @@ const PuzzlePage = ({ round, puzzle, act, onNext, onClose }: PuzzlePageProps): R
   const play = usePhraseSound(phrase)
   const verdict = round.verdicts[round.index]
   const isChecked = verdict !== undefined
-  const tint = verdict ? 'rightSoft' : 'wrongSoft'
 
   const check = (): void => {
-    const right = act({ type: 'check' })?.verdicts.at(-1)
-    if (right !== undefined) {
-      dispatch(phraseAnswered(phrase.id, right))
+    const checked = act({ type: 'check' })
+    const right = checked?.verdicts.at(-1)
+    if (checked) {
+      dispatch(phraseAnswered(phrase.id, right === true))
+    }
+    if (checked?.verdicts.length === round.phrases.length) {
+      dispatch(roundFinished({ level: phrase.level, unit: phrase.unit, ...scoreOf(checked) }))
     }
     if (right) {
       play()
@@ -47,32 +48,28 @@ const PuzzlePage = ({ round, puzzle, act, onNext, onClose }: PuzzlePageProps): R
   }
 
   return (
-    <Page
-      scrollKey={phrase.id}
+    <ExercisePage
       header={
         <ExerciseBar title={labels.unit.fillIn} done={round.index} total={round.phrases.length} onClose={onClose} />
       }
-      footerTint={isChecked ? tint : undefined}
-      footer={
-        <RepeatGuard step={`${phrase.id}-${isChecked}`}>
-          {isChecked && <Feedback right={verdict} phrase={phrase} onPlay={play} />}
-          <Button
-            label={isChecked ? labels.common.next : labels.fillIn.check}
-            disabled={firstEmptySlot(round) >= 0}
-            onPress={isChecked ? onNext : check}
-          />
-        </RepeatGuard>
+      phrase={phrase}
+      right={verdict}
+      action={
+        isChecked
+          ? { label: labels.common.next, onPress: onNext }
+          : { label: labels.fillIn.check, disabled: firstEmptySlot(round) >= 0, onPress: check }
       }
+      onPlay={play}
     >
       <TaskPanel grows task={labels.fillIn.task}>
         <Lead testID='prompt' $centered>
           {phrase.english}
         </Lead>
-        {pinyinHint && <Pinyin $centered>{phrase.pinyin}</Pinyin>}
+        {pinyinHint && !isChecked && <Pinyin $centered>{phrase.pinyin}</Pinyin>}
         <Sentence round={round} puzzle={puzzle} isChecked={isChecked} onLift={slot => act({ type: 'lift', slot })} />
       </TaskPanel>
       {!isChecked && <TileBank tiles={tiles} placed={round.slots} onPlace={tile => act({ type: 'place', tile })} />}
-    </Page>
+    </ExercisePage>
   )
 }
 

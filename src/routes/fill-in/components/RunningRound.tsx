@@ -12,24 +12,19 @@ import { placeName } from '../../../components/names'
 import { labels } from '../../../constants/wording'
 import { useExercise } from '../../../hooks/useExercise'
 import type { CourseUnit } from '../../../models/courseIndex'
-import { roundFinished } from '../../../store/history'
-import { useAppDispatch, useAppSelector } from '../../../store/hooks'
+import { useAppSelector } from '../../../store/hooks'
 import { selectCourse } from '../../../store/selectors'
-import { buildPuzzle, roundReducer, startRound } from '../services/round'
+import { buildPuzzle, roundReducer, scoreOf, startRound } from '../services/round'
 import PuzzlePage from './PuzzlePage'
 
 const RunningRound = ({ unit, onPlayAgain }: { unit: CourseUnit; onPlayAgain: () => void }): ReactElement => {
   const navigation = useNavigation()
-  const dispatch = useAppDispatch()
   const course = useAppSelector(selectCourse)
   const [round, act] = useExercise(roundReducer, () => startRound(unit.phrases, course, shuffle))
-  const score = { correct: round.verdicts.filter(Boolean).length, total: round.phrases.length }
 
   const next = (): void => {
     const phrase = round.phrases[round.index + 1]
-    if (act({ type: 'next', puzzle: phrase && buildPuzzle(phrase, course, shuffle) }) && !phrase) {
-      dispatch(roundFinished({ level: unit.level, unit: unit.unit, ...score }))
-    }
+    act({ type: 'next', puzzle: phrase && buildPuzzle(phrase, course, shuffle) })
   }
 
   if (round.puzzle) {
@@ -47,7 +42,7 @@ const RunningRound = ({ unit, onPlayAgain }: { unit: CourseUnit; onPlayAgain: ()
         </RepeatGuard>
       }
     >
-      <ScorePanel score={score} />
+      <ScorePanel grows score={scoreOf(round)} />
     </Page>
   )
 }

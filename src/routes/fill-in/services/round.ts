@@ -1,5 +1,6 @@
 import type { Phrase } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
+import type { Score } from '../../../models/quiz'
 import type { Shuffle } from '../../../models/shuffle'
 import { drawDistractors } from './distractors'
 
@@ -43,6 +44,11 @@ export const startRound = (unitPhrases: Phrase[], course: Course, shuffle: Shuff
   const phrases = shuffle(unitPhrases).slice(0, ROUND_SIZE)
   return { phrases, index: 0, puzzle: phrases[0] && buildPuzzle(phrases[0], course, shuffle), slots: [], verdicts: [] }
 }
+
+export const scoreOf = ({ verdicts }: Round): Score => ({
+  correct: verdicts.filter(Boolean).length,
+  total: verdicts.length,
+})
 
 export const placedIn = ({ puzzle, slots }: Round, slot: number): string | undefined => puzzle?.tiles[slots[slot] ?? -1]
 

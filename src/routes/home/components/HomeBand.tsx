@@ -16,7 +16,7 @@ const Brand = styled(Row)`
 const HomeBand = (): ReactElement => (
   <TopBar ground='band'>
     <Brand>
-      <Mark aria-hidden width={SIZE.target} height={SIZE.target} />
+      <Mark aria-hidden width={SIZE.bar} height={SIZE.bar} />
       <Fill $gap='xxs'>
         <Heading $color='onBand'>{labels.appName}</Heading>
         <Caption $color='onBandMuted' numberOfLines={1}>

@@ -7,20 +7,20 @@ import { Fill, Spread } from '../../../components/layout'
 import { rowLabel } from '../../../components/rowLabel'
 import { Hanzi } from '../../../components/text/Hanzi'
 import { Caption, Strong } from '../../../components/text/Latin'
-import { color } from '../../../constants/theme'
+import { LEVEL_COLORS } from '../../../constants/theme/colors'
 import { RADIUS, SIZE } from '../../../constants/theme/spacings'
 import { fill, labels } from '../../../constants/wording'
 import { useMastery } from '../../../hooks/useMastery'
 import type { CourseLevel } from '../../../models/courseIndex'
 import { masteredPercent } from '../../../models/schedule'
 
-const Emblem = styled.View`
-  min-width: ${SIZE.button}px;
-  min-height: ${SIZE.button}px;
+const Emblem = styled.View<{ $level: number }>`
+  min-width: ${SIZE.play}px;
+  min-height: ${SIZE.play}px;
   align-items: center;
   justify-content: center;
   border-radius: ${RADIUS.card}px;
-  background-color: ${color('highlightSoft')};
+  background-color: ${({ $level }) => LEVEL_COLORS[$level - 1]};
 `
 
 type LevelCardProps = { level: CourseLevel; onPress: () => void }
@@ -33,8 +33,8 @@ const LevelCard = ({ level: { level, units, phrases }, onPress }: LevelCardProps
   const underway = learning > 0 && fill(labels.common.learning, { count: learning })
   return (
     <ListRow testID={`level-${level}`} aria-label={rowLabel(name, percent, size, underway)} onPress={onPress}>
-      <Emblem aria-hidden>
-        <Hanzi $size='word' $color='highlight'>
+      <Emblem aria-hidden $level={level}>
+        <Hanzi $size='word' $color='onBand'>
           {labels.home.levelNumerals[level - 1]}
         </Hanzi>
       </Emblem>

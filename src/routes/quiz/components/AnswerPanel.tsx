@@ -20,7 +20,7 @@ const AnswerPanel = ({ answer, number }: { answer: QuizAnswer; number: number })
       phrase && (
         <Stack $gap='none'>
           <Caption>{label}</Caption>
-          <OptionText phrase={phrase} type={type} />
+          <OptionText phrase={phrase} type={type} color={id === phraseId ? 'right' : 'wrong'} />
         </Stack>
       )
     )

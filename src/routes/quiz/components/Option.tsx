@@ -33,7 +33,7 @@ const Option = ({ phrase, type, mark, disabled, onPress }: OptionProps): ReactEl
     onPress={onPress}
   >
     <Fill>
-      <OptionText phrase={phrase} type={type} />
+      <OptionText phrase={phrase} type={type} color={mark} />
     </Fill>
     {mark && <VerdictIcon right={mark === 'right'} />}
   </Choice>

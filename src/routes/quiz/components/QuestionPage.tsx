@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import Button from '../../../components/Button'
-import Feedback from '../../../components/Feedback'
+import ExercisePage from '../../../components/ExercisePage'
 import HeroPhrase from '../../../components/HeroPhrase'
-import Page from '../../../components/Page'
 import PlayButton from '../../../components/PlayButton'
-import RepeatGuard from '../../../components/RepeatGuard'
 import TaskPanel from '../../../components/TaskPanel'
 import { Lead } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
@@ -33,16 +30,12 @@ const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPa
   }
 
   return (
-    <Page
-      scrollKey={phrase.id}
+    <ExercisePage
       header={header}
-      footerTint={answer && (isRight(answer) ? 'rightSoft' : 'wrongSoft')}
-      footer={
-        <RepeatGuard step={`${phrase.id}-${answer?.chosenIndex}`}>
-          {answer && <Feedback right={isRight(answer)} phrase={phrase} onPlay={play} />}
-          <Button label={labels.common.next} disabled={!answer} onPress={onNext} />
-        </RepeatGuard>
-      }
+      phrase={phrase}
+      right={answer && isRight(answer)}
+      action={{ label: labels.common.next, disabled: !answer, onPress: onNext }}
+      onPlay={play}
     >
       <TaskPanel task={labels.quiz.tasks[type]}>
         {type === 'audio' && <PlayButton onPress={play} />}
@@ -63,7 +56,7 @@ const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPa
           onPress={() => onChoose(index)}
         />
       ))}
-    </Page>
+    </ExercisePage>
   )
 }
 

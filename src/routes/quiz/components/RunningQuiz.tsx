@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import shuffle from 'lodash/shuffle'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 
 import ExerciseBar from '../../../components/ExerciseBar'
 import { labels } from '../../../constants/wording'
@@ -29,24 +29,23 @@ const RunningQuiz = ({ phrases, level, unit }: RunningQuizProps): ReactElement |
     ),
   )
 
-  // After the render that removes the guard, which would stop this step too.
-  useEffect(() => {
-    if (attemptId) {
-      navigation.dispatch(StackActions.replace('Result', { attemptId }))
-    }
-  }, [attemptId, navigation])
-
+  // The last answer finishes the quiz, so that closing its sheet loses nothing.
   const choose = (chosenIndex: number): void => {
-    const answer = act({ type: 'choose', chosenIndex })?.answers.at(-1)
+    const answers = act({ type: 'choose', chosenIndex })?.answers ?? []
+    const answer = answers.at(-1)
     if (answer) {
       dispatch(phraseAnswered(answer.phraseId, isRight(answer)))
+    }
+    if (answers.length === quiz.questions.length) {
+      setAttemptId(dispatch(quizFinished({ level, unit, startedAt, answers })).payload.id)
     }
   }
 
   const next = (): void => {
-    const advanced = act({ type: 'next' })
-    if (advanced?.index === quiz.questions.length) {
-      setAttemptId(dispatch(quizFinished({ level, unit, startedAt, answers: advanced.answers })).payload.id)
+    if (attemptId) {
+      navigation.dispatch(StackActions.replace('Result', { attemptId }))
+    } else {
+      act({ type: 'next' })
     }
   }
 
@@ -68,7 +67,7 @@ const RunningQuiz = ({ phrases, level, unit }: RunningQuizProps): ReactElement |
           onChoose={choose}
           onNext={next}
         />
-        <LeaveGuard />
+        {!attemptId && <LeaveGuard />}
       </>
     )
   )

@@ -8,9 +8,9 @@ const QUESTION_COUNT = { unit: 10, level: 20 }
 
 export type Question = { phrase: Phrase; type: QuestionType; options: Phrase[] }
 
-export type Quiz = { questions: Question[]; answers: QuizAnswer[]; index: number }
+type Quiz = { questions: Question[]; answers: QuizAnswer[]; index: number }
 
-export type QuizAction = { type: 'choose'; chosenIndex: number } | { type: 'next' }
+type QuizAction = { type: 'choose'; chosenIndex: number } | { type: 'next' }
 
 type QuizPlan = { phrases: Phrase[]; scope: QuizAttempt['scope']; course: Course; muted: boolean; autoplay: boolean }
 

@@ -121,6 +121,17 @@ describe('writing', () => {
     expect(Math.max(...[...storage.rows.values()].map(row => row.length))).toBeLessThan(ROW_LIMIT / 10)
   })
 
+  it('saves answers while a page of history does not fit', async () => {
+    const storage = createMemoryStorage(usual)
+    const store = await openStore(storage)
+    storage.before = (_, key) => (key.includes('attempts') ? Promise.reject(new Error('full')) : undefined)
+    store.dispatch(finishQuiz())
+    await drain()
+    store.dispatch(phraseAnswered('h1-0001', false))
+    await drain()
+    expect((await reopen(storage)).getState().progress).toEqual(store.getState().progress)
+  })
+
   it('resets all or nothing, wherever it is cut off', async () => {
     const storage = createMemoryStorage(usual)
     const store = await openStore(storage)
