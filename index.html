@@ -7,6 +7,10 @@
     <meta name="color-scheme" content="light dark" />
     <title>HSK Phrases</title>
     <link rel="icon" href="/assets/images/mark.svg" />
+    <link rel="preload" as="font" crossorigin href="/fonts/SourceSans3-Regular.ttf" />
+    <link rel="preload" as="font" crossorigin href="/fonts/SourceSans3-SemiBold.ttf" />
+    <link rel="preload" as="font" crossorigin href="/fonts/NotoSansSC-Medium.ttf" />
+    <link rel="preload" as="font" crossorigin href="/fonts/NotoSansSC-Regular.ttf" />
     <style>
       @font-face {
         font-family: SourceSans3-Regular;

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { type ReactElement, type ReactNode, use } from 'react'
+import { type ReactElement, type ReactNode, use, useLayoutEffect, useRef } from 'react'
 import { Platform, ScrollView, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import styled from 'styled-components/native'
@@ -70,6 +70,15 @@ const Page = ({ header, footer, footerTint, isList, scrollKey, children }: PageP
   const insets = useSafeAreaInsets()
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const isSideways = useIsSideways()
+  const scroller = useRef<ScrollView>(null)
+  const shownKey = useRef(scrollKey)
+  useLayoutEffect(() => {
+    if (shownKey.current !== scrollKey) {
+      shownKey.current = scrollKey
+      scroller.current?.scrollTo({ y: 0, animated: false })
+    }
+  }, [scrollKey])
+
   const bottom = { paddingBottom: isAboveTabBar ? 0 : insets.bottom }
   return (
     <Ground>
@@ -82,7 +91,7 @@ const Page = ({ header, footer, footerTint, isList, scrollKey, children }: PageP
           {isList ? (
             children
           ) : (
-            <ScrollView key={scrollKey} {...PAGE_SCROLL}>
+            <ScrollView ref={scroller} {...PAGE_SCROLL}>
               {children}
             </ScrollView>
           )}

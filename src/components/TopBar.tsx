@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import styled, { useTheme } from 'styled-components/native'
 
 import { SIZE, SPACE } from '../constants/theme/spacings'
+import { useIsSideways } from '../hooks/useIsSideways'
 import { Column } from './layout'
 
 const Line = styled(Column)`
@@ -18,11 +19,12 @@ const Line = styled(Column)`
 const TopBar = ({ ground, children }: { ground: 'band' | 'page'; children: ReactNode }): ReactElement => {
   const { colors, isDark } = useTheme()
   const { top, left, right } = useSafeAreaInsets()
+  const isSideways = useIsSideways()
   const isFocused = useIsFocused()
   return (
     <View style={{ backgroundColor: colors[ground], paddingTop: top, paddingLeft: left, paddingRight: right }}>
       {isFocused && <StatusBar barStyle={isDark || ground === 'band' ? 'light-content' : 'dark-content'} />}
-      <Line>{children}</Line>
+      <Line style={isSideways && { maxWidth: '100%' }}>{children}</Line>
     </View>
   )
 }

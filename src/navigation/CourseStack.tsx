@@ -6,12 +6,13 @@ import HomeScreen from '../routes/home/HomeScreen'
 import LevelScreen from '../routes/level/LevelScreen'
 import PhraseScreen from '../routes/phrase/PhraseScreen'
 import UnitScreen from '../routes/unit/UnitScreen'
+import { asleepOutOfView } from './AsleepOutOfView'
 import { stackOptions } from './stackOptions'
 
 const Stack = createStackNavigator<CourseRoutes>()
 
 const CourseStack = (): ReactElement => (
-  <Stack.Navigator screenOptions={stackOptions}>
+  <Stack.Navigator screenOptions={stackOptions} screenLayout={asleepOutOfView}>
     <Stack.Screen name='Home' component={HomeScreen} />
     <Stack.Screen name='Level' component={LevelScreen} />
     <Stack.Screen name='Unit' component={UnitScreen} />

@@ -5,6 +5,7 @@ import type { TabRoutes } from '../@types/routes'
 import ProgressScreen from '../routes/progress/ProgressScreen'
 import ReviewScreen from '../routes/review/ReviewScreen'
 import SettingsScreen from '../routes/settings/SettingsScreen'
+import { asleepOutOfView } from './AsleepOutOfView'
 import CourseStack from './CourseStack'
 import TabBar from './TabBar'
 
@@ -16,7 +17,7 @@ const Tabs = (): ReactElement => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen name='Course' component={CourseStack} />
     <Tab.Screen name='Review' component={ReviewScreen} />
-    <Tab.Screen name='Progress' component={ProgressScreen} />
+    <Tab.Screen name='Progress' component={ProgressScreen} layout={asleepOutOfView} />
     <Tab.Screen name='Settings' component={SettingsScreen} />
   </Tab.Navigator>
 )

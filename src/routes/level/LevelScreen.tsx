@@ -6,16 +6,18 @@ import Button from '../../components/Button'
 import NotFound from '../../components/NotFound'
 import Page from '../../components/Page'
 import { fill, labels } from '../../constants/wording'
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst'
 import { findLevel } from '../../models/courseIndex'
 import { useAppSelector } from '../../store/hooks'
 import UnitRow from './components/UnitRow'
 
 const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level'>): ReactElement => {
   const found = useAppSelector(state => findLevel(state.course, params.level))
+  const units = useScreenfulFirst(found?.units)
   if (!found) {
     return <NotFound />
   }
-  const { level, units, phrases } = found
+  const { level, phrases } = found
   return (
     <Page
       header={

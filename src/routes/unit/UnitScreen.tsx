@@ -9,6 +9,7 @@ import NotFound from '../../components/NotFound'
 import Page from '../../components/Page'
 import { placeName } from '../../components/names'
 import { labels } from '../../constants/wording'
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst'
 import { findUnit, unitKey } from '../../models/courseIndex'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { unitOpened } from '../../store/settings'
@@ -16,6 +17,7 @@ import PhraseRow from './components/PhraseRow'
 
 const UnitScreen = ({ navigation, route: { params } }: CourseScreenProps<'Unit'>): ReactElement => {
   const unit = useAppSelector(state => findUnit(state.course, params))
+  const phrases = useScreenfulFirst(unit?.phrases)
   const dispatch = useAppDispatch()
   useFocusEffect(
     useCallback(() => {
@@ -44,7 +46,7 @@ const UnitScreen = ({ navigation, route: { params } }: CourseScreenProps<'Unit'>
         </>
       }
     >
-      {unit.phrases.map(phrase => (
+      {phrases.map(phrase => (
         <PhraseRow key={phrase.id} phrase={phrase} onPress={() => navigation.navigate('Phrase', { id: phrase.id })} />
       ))}
     </Page>
