@@ -11,6 +11,7 @@
     <link rel="preload" as="font" crossorigin href="/fonts/SourceSans3-SemiBold.ttf" />
     <link rel="preload" as="font" crossorigin href="/fonts/NotoSansSC-Medium.ttf" />
     <link rel="preload" as="font" crossorigin href="/fonts/NotoSansSC-Regular.ttf" />
+    <link rel="preload" as="fetch" crossorigin href="/assets/content/pack.json" />
     <style>
       @font-face {
         font-family: SourceSans3-Regular;

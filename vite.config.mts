@@ -42,7 +42,6 @@ export default defineConfig({
   plugins: [svgComponents, reactCompiler],
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   define: { global: 'globalThis', __DEV__: 'false' },
-  // The app is one file on purpose: it is read from this machine, and needs no network once open.
   build: {
     license: { fileName: 'licences.md' },
     chunkSizeWarningLimit: Infinity,

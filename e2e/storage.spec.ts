@@ -27,6 +27,12 @@ Object.entries(DAMAGE).forEach(([name, damage]) => {
   })
 })
 
+test('a corrupt pack shows the fatal screen', async ({ page }) => {
+  await page.route('**/pack*.json', route => route.fulfill({ body: '{"phrases":[' }))
+  await page.goto('/')
+  await expect(page.getByText('The course could not be loaded')).toBeVisible()
+})
+
 test('a full store shows a toast, and the next write makes the failed one good', async ({ page }) => {
   await page.goto('/flashcards/1/1')
   await page.evaluate(() => {

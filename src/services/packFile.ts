@@ -1,0 +1,3 @@
+import packJson from '../../assets/content/pack.json'
+
+export const pack: unknown = packJson
