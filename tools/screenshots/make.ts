@@ -1,5 +1,4 @@
 import { chromium } from '@playwright/test'
-import type { AddressInfo } from 'node:net'
 
 import type { Box } from '../../src/models/boxes'
 import { DEFAULT_SETTINGS } from '../../src/models/settings'
@@ -8,7 +7,7 @@ import { DAY, recordOf } from '../../src/testing/learners'
 import { LAUNCH_OPTIONS, PHONE } from '../chromium'
 import { runCommand } from '../command'
 import { seedBrowser } from '../seedBrowser'
-import { HOST, serve } from '../serve/server'
+import { originOf, serve } from '../serve/server'
 
 const NOW = Date.parse('2027-01-06T09:00:00Z')
 const STUDIED = 380
@@ -19,7 +18,7 @@ const SETTLE_MS = 600
 runCommand(async () => {
   const server = await serve('dist', 0)
   const browser = await chromium.launch(LAUNCH_OPTIONS)
-  const baseURL = `http://${HOST}:${(server.address() as AddressInfo).port}`
+  const baseURL = originOf(server)
   const page = await browser.newPage({ baseURL, viewport: PHONE, deviceScaleFactor: 2, timezoneId: 'UTC' })
   const save = async (name: string): Promise<void> => {
     await page.waitForTimeout(SETTLE_MS)

@@ -24,22 +24,20 @@ const SessionDeck = ({ session, onChange, onEnd, onStart }: SessionDeckProps): R
   const laterToday = useAppSelector(state => (atSummary ? selectLaterTodayCount(state) : 0))
 
   const nextStep = (): NextStep | undefined => {
-    const later = laterToday > 0 ? [fill(labels.review.laterToday, { count: laterToday })] : []
+    const later = laterToday > 0 ? fill(labels.review.laterToday, { count: laterToday }) : undefined
     if (due > 0) {
       return {
-        reason: [fill(labels.review.left, { count: due }), ...later].join('\n'),
+        reason: [fill(labels.review.left, { count: due }), later].filter(Boolean).join('\n'),
         label: fill(labels.review.nextBatch, { count: Math.min(due, REVIEW_SIZE) }),
         onPress: () => onStart('due'),
       }
     }
-    return later[0]
-      ? { reason: later[0], label: labels.review.studyNow, onPress: () => onStart('laterToday') }
-      : undefined
+    return later ? { reason: later, label: labels.review.studyNow, onPress: () => onStart('laterToday') } : undefined
   }
 
-  // A deck that the learner chose on the empty state goes back there, unless its summary was reached.
+  // Practice, or early study closed before any answer, goes back to the empty state that offered it.
   const done = (): void => {
-    if (session.kind !== 'due' && (session.kind === 'weak' || !atSummary)) {
+    if (session.kind === 'weak' || (session.kind === 'laterToday' && !atSummary)) {
       onStart('due')
     } else {
       onEnd()
