@@ -21,6 +21,23 @@ export type Phrase = UnitRef & {
   blankable: number[]
   /** For each segment, its index in the pack's dictionary. */
   senses: (number | null)[]
+  /** Indexes of the segments whose word the course first uses here: glossed words only, each once. */
+  newWords: number[]
+  /** Indexes of the segments that form a tight group with the next one, for the change of third tones. */
+  tight?: number[]
+  /** The ids of the one or two patterns that the phrase shows best. */
+  patterns?: string[]
+}
+
+export type Pattern = {
+  id: string
+  level: number
+  /** `如果……就……`, or `A 比 B + adjective`. */
+  form: string
+  /** A few English words, with no Chinese: `if … then`. */
+  name: string
+  /** One sentence, which may quote characters. */
+  note: string
 }
 
 export type DictEntry = {
@@ -30,7 +47,7 @@ export type DictEntry = {
   glosses: string[]
 }
 
-export type Pack = { units: Unit[]; phrases: Phrase[]; dictionary: DictEntry[] }
+export type Pack = { units: Unit[]; phrases: Phrase[]; patterns: Pattern[]; dictionary: DictEntry[] }
 
 const ORDER_DIGITS = 4
 

@@ -35,9 +35,10 @@ const sayBefore = (word: SpokenWord, next: SpokenWord | undefined): SpokenWord =
   return { ...word, syllables: [...word.syllables.slice(0, -1), { ...last, spokenTone: 2 }] }
 }
 
-/** The tones that the voice says: changed inside each word first, then between words from right to left. */
-export const spokenWords = ({ segments, pinyin }: Pick<Phrase, 'segments' | 'pinyin'>): SpokenWord[] =>
+/** The tones that the voice says: changed inside words, then inside tight groups, then between words from the right. */
+export const spokenWords = ({ segments, pinyin, tight }: Pick<Phrase, 'segments' | 'pinyin' | 'tight'>): SpokenWord[] =>
   pinyin
     .split(' ')
     .map((token, index) => sayAlone(segments[index] ?? '', token))
+    .map((word, index, words) => (tight?.includes(index) ? sayBefore(word, words[index + 1]) : word))
     .reduceRight<SpokenWord[]>((later, word) => [sayBefore(word, later[0]), ...later], [])

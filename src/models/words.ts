@@ -11,6 +11,10 @@ export type WrittenWord = {
 
 export type Word = SpokenWord & WrittenWord & { entry: DictEntry | undefined }
 
+/** The same for every sense of a word and in every build of the pack: `还-huan2`, `女儿-nv3-er2`. */
+export const wordIdOf = ({ simplified, pinyinNumbered }: DictEntry): string =>
+  [simplified, ...pinyinNumbered.toLowerCase().replaceAll('u:', 'v').split(' ')].join('-')
+
 export const writtenWords = ({ hanzi, segments }: Phrase): WrittenWord[] => {
   let end = 0
   return segments.map((segment, index) => {

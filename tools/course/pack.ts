@@ -1,4 +1,5 @@
 import { type DictEntry, type Pack, type Phrase, phraseIdOf, unitOfOrder } from '../../src/models/course'
+import { wordIdOf } from '../../src/models/words'
 import { glossKey } from './glossary'
 import { type LevelSource, glossaryFor, readLevel } from './level'
 import { check, readEach } from './sourceFile'
@@ -15,6 +16,16 @@ export const buildPack = (sources: LevelSource[], wanted = sources): Pack => {
     indexes.set(key, index)
     return index
   }
+  const met = new Set<string>()
+  const meet = (senses: Phrase['senses']): number[] =>
+    senses.flatMap((sense, index) => {
+      const entry = dictionary[sense ?? -1]
+      if (!entry || met.has(wordIdOf(entry))) {
+        return []
+      }
+      met.add(wordIdOf(entry))
+      return [index]
+    })
 
   const levels = wanted.map(source => {
     const { level } = source
@@ -29,11 +40,29 @@ export const buildPack = (sources: LevelSource[], wanted = sources): Pack => {
       })
       const segments = words.map(word => word.segment)
       const unit = unitOfOrder(order)
-      return { id, level, unit, order, hanzi, pinyin, english, segments, audioFile: `${id}.mp3`, blankable, senses }
+      return {
+        id,
+        level,
+        unit,
+        order,
+        hanzi,
+        pinyin,
+        english,
+        segments,
+        audioFile: `${id}.mp3`,
+        blankable,
+        senses,
+        newWords: meet(senses),
+      }
     })
     return { units, phrases }
   })
-  return { units: levels.flatMap(level => level.units), phrases: levels.flatMap(level => level.phrases), dictionary }
+  return {
+    units: levels.flatMap(level => level.units),
+    phrases: levels.flatMap(level => level.phrases),
+    patterns: [],
+    dictionary,
+  }
 }
 
 /** One record a line, so that a correction is a small diff. */

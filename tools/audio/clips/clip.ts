@@ -3,7 +3,7 @@ import { sha256Of } from '../files'
 import { RECIPE } from '../recipe'
 import { type Script, scriptOf } from '../speech/script'
 
-export type PhraseToSay = Pick<Phrase, 'id' | 'hanzi' | 'pinyin' | 'segments' | 'audioFile'>
+export type PhraseToSay = Pick<Phrase, 'id' | 'hanzi' | 'pinyin' | 'segments' | 'tight' | 'audioFile'>
 
 export type Clip = {
   phrase: PhraseToSay

@@ -68,7 +68,7 @@ const checkAllRead = (words: SpokenWord[], pinyin: string): void =>
 const numbered = ({ syllables, punctuation }: SpokenWord): string =>
   syllables.map(({ sound, erhua, spokenTone }) => `${sound}${erhua ? 'r' : ''}${spokenTone}`).join('') + punctuation
 
-export const scriptOf = (phrase: Pick<Phrase, 'segments' | 'pinyin'>): Script => {
+export const scriptOf = (phrase: Pick<Phrase, 'segments' | 'pinyin' | 'tight'>): Script => {
   const words = spokenWords(phrase)
   checkAllRead(words, phrase.pinyin)
   const targets = pitchTargets(words)

@@ -36,6 +36,7 @@ describe('the course build', () => {
       audioFile: 'h1-0002.mp3',
       blankable: [4],
       senses: [2, 0, null, 3],
+      newWords: [],
     })
     expect(dictionary[3]).toEqual({ simplified: '喝', traditional: '喝', pinyinNumbered: 'he1', glosses: ['to have'] })
   })

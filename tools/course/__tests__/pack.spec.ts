@@ -33,7 +33,13 @@ describe('the pack', () => {
           audioFile: matching(/^h[1-6]-\d{4}\.mp3$/),
           blankable: some(index),
           senses: v.array(v.nullable(index)),
+          newWords: v.array(index),
+          tight: v.optional(some(index)),
+          patterns: v.optional(v.pipe(some(v.string()), v.maxLength(2))),
         }),
+      ),
+      patterns: v.array(
+        v.strictObject({ id: v.string(), level: index, form: v.string(), name: v.string(), note: v.string() }),
       ),
       dictionary: some(
         v.strictObject({

@@ -16,8 +16,10 @@ const pack: Pack = {
       audioFile: 'h1-0001.mp3',
       blankable: [0],
       senses: [0],
+      newWords: [0],
     },
   ],
+  patterns: [],
   dictionary: [{ simplified: '谢谢', traditional: '謝謝', pinyinNumbered: 'xie4 xie5', glosses: ['thank you'] }],
 }
 
