@@ -11,7 +11,18 @@ if (Platform.OS === 'ios') {
   Sound.setCategory('Ambient')
 }
 
-const startClip: StartClip = (audioFile, { onStart, onEnd, onError }) => {
+const playAt = (sound: Sound, speed: number, onEnd: (success: boolean) => void): void => {
+  if (speed === 1) {
+    sound.play(onEnd)
+  } else if (Platform.OS === 'android') {
+    // Setting the speed starts Android's player, after which play would return early and never call back.
+    sound.play(onEnd).setSpeed(speed)
+  } else {
+    sound.setSpeed(speed).play(onEnd)
+  }
+}
+
+const startClip: StartClip = (audioFile, speed, { onStart, onEnd, onError }) => {
   let isReleased = false
   const sound = new Sound(audioFile, AUDIO_FOLDER, (error: unknown) => {
     if (error) {
@@ -21,7 +32,7 @@ const startClip: StartClip = (audioFile, { onStart, onEnd, onError }) => {
       sound.release()
     } else {
       onStart()
-      sound.play(success => (success ? onEnd() : onError()))
+      playAt(sound, speed, success => (success ? onEnd() : onError()))
     }
   })
   return () => {

@@ -7,11 +7,14 @@ type ClipEvents = { onStart: () => void; onEnd: () => void; onError: () => void 
  * Loads and plays a clip on one platform, and reports no event before it returns.
  * The function that it returns silences the clip for good, even during loading, and frees its player.
  */
-export type StartClip = (audioFile: string, events: ClipEvents) => () => void
+export type StartClip = (audioFile: string, speed: number, events: ClipEvents) => () => void
 
 export type AudioChannel = {
-  /** Replaces the clip in progress. `onFailure` is called at most once, and never after a stop or a replacement. */
-  playClip: (audioFile: string, onFailure: () => void) => void
+  /**
+   * Replaces the clip in progress. `onFailure` is called at most once, and never after a stop or a replacement.
+   * `speed` is 1 unless given, and leaves the pitch alone.
+   */
+  playClip: (audioFile: string, onFailure: () => void, speed?: number) => void
   stopClip: () => void
 }
 
@@ -26,7 +29,7 @@ export const createAudioChannel = (startClip: StartClip): AudioChannel => {
     stopped?.release?.()
   }
 
-  const playClip = (audioFile: string, onFailure: () => void): void => {
+  const playClip = (audioFile: string, onFailure: () => void, speed = 1): void => {
     stopClip()
     const clip: typeof current = {}
     current = clip
@@ -42,7 +45,7 @@ export const createAudioChannel = (startClip: StartClip): AudioChannel => {
     })
 
     clip.timeout = setTimeout(onError, LOAD_TIMEOUT_MS)
-    clip.release = startClip(audioFile, {
+    clip.release = startClip(audioFile, speed, {
       onStart: () => clearTimeout(clip.timeout),
       onEnd: whileCurrent(stopClip),
       onError,

@@ -1,15 +1,16 @@
 // A stand-in for react-native-sound 0.13, written from its source. Tests watch and steer it through `speaker`.
+import { Platform } from 'react-native'
 
 /** Android runs out of players somewhere above this number. */
 const MAX_PLAYERS = 10
 
 type LoadOutcome = 'load' | 'fail' | 'hang'
-type Playback = { file: string; onEnd?: (success: boolean) => void }
+type Playback = { file: string; speed: number; onEnd?: (success: boolean) => void }
 
 const freshState = () => ({
   outcome: 'load' as LoadOutcome,
   paths: [] as string[],
-  played: [] as string[],
+  played: [] as Playback[],
   held: new Set<object>(),
   playing: new Map<object, Playback>(),
   hungLoads: [] as (() => void)[],
@@ -22,6 +23,8 @@ export default class Sound {
   static MAIN_BUNDLE = '/bundle/ChinesePhraseLearning.app'
 
   private loaded = false
+
+  private speed = 1
 
   private readonly file: string
 
@@ -54,10 +57,25 @@ export default class Sound {
   play(onEnd?: (success: boolean) => void): this {
     if (!this.loaded) {
       onEnd?.(false)
-    } else if (state.held.has(this)) {
-      // A player from before a reset is not held, and stays out of the next test.
-      state.played.push(this.file)
-      state.playing.set(this, { file: this.file, onEnd })
+    } else if (Platform.OS === 'ios' || !state.playing.has(this)) {
+      // Android returns early from a player that is playing, and drops the callback.
+      this.start(onEnd)
+    }
+    return this
+  }
+
+  /** This does nothing during loading. Android applies it by starting the player; iOS keeps it for the next start. */
+  setSpeed(speed: number): this {
+    if (this.loaded) {
+      this.speed = speed
+      const playback = state.playing.get(this)
+      if (Platform.OS === 'android') {
+        if (playback) {
+          playback.speed = speed
+        } else {
+          this.start()
+        }
+      }
     }
     return this
   }
@@ -71,12 +89,25 @@ export default class Sound {
     }
     return this
   }
+
+  private start(onEnd?: Playback['onEnd']): void {
+    // A player from before a reset is not held, and stays out of the next test.
+    if (state.held.has(this)) {
+      const playback = { file: this.file, speed: this.speed, onEnd }
+      state.played.push(playback)
+      state.playing.set(this, playback)
+    }
+  }
 }
 
 export const speaker = {
   /** The files that started to play, in order. */
   get played(): string[] {
-    return [...state.played]
+    return state.played.map(playback => playback.file)
+  },
+  /** The speed of each entry of `played`. On iOS it is the speed at which the clip began. */
+  get speeds(): number[] {
+    return state.played.map(playback => playback.speed)
   },
   /** The file that is playing now. Overlapping files are joined by " + ", so that they match no single name. */
   get playing(): string | null {
@@ -99,11 +130,11 @@ export const speaker = {
     state.outcome = outcome
   },
   finishHungLoads: (): void => state.hungLoads.splice(0).forEach(finishLoad => finishLoad()),
-  /** A clip plays until this is called or its player is released. */
+  /** A clip plays until this is called or its player is released. Android reports an error as a success. */
   finishPlaying: (success = true): void => {
     const playbacks = [...state.playing.values()]
     state.playing.clear()
-    playbacks.forEach(playback => playback.onEnd?.(success))
+    playbacks.forEach(playback => playback.onEnd?.(success || Platform.OS === 'android'))
   },
   reset: (): void => {
     state = freshState()

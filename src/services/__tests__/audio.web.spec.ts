@@ -31,8 +31,8 @@ describe('audio in a browser', () => {
   const Audio = jest.fn(createElement)
   const released = { paused: true, src: '' }
 
-  const play = (file: string): ReturnType<typeof createElement> => {
-    playClip(file, onFailure)
+  const play = (file: string, speed?: number): ReturnType<typeof createElement> => {
+    playClip(file, onFailure, speed)
     return Audio.mock.results.at(-1)?.value
   }
   const outwaitTimeout = (): Promise<void> => jest.advanceTimersByTimeAsync(LOAD_TIMEOUT_MS)
@@ -52,10 +52,15 @@ describe('audio in a browser', () => {
     const element = play('a.mp3')
     element.start()
     await outwaitTimeout()
-    expect(element).toMatchObject({ paused: false, src: '/audio/a.mp3' })
+    expect(element).toMatchObject({ paused: false, src: 'audio/a.mp3' })
     element.emit('ended')
     expect(element).toMatchObject(released)
     expect(onFailure).not.toHaveBeenCalled()
+  })
+
+  it('plays slowly with the pitch kept, and then normally again', () => {
+    expect(play('a.mp3', 0.7)).toMatchObject({ playbackRate: 0.7, defaultPlaybackRate: 0.7, preservesPitch: true })
+    expect(play('a.mp3')).toMatchObject({ playbackRate: 1, defaultPlaybackRate: 1 })
   })
 
   it('replaces a loading clip, and ignores what becomes of it', async () => {
