@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('react-native-sound', () => require('./src/testing/fakeSound'))
 jest.mock('react-native-volume-manager', () => require('./src/testing/fakeVolume'))
+jest.mock('@react-native-documents/picker', () => require('./src/testing/fakePicker'))
+jest.mock('react-native-file-access', () => require('./src/testing/fakeFileAccess'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
