@@ -42,3 +42,13 @@ const startClip: StartClip = (audioFile, speed, { onStart, onEnd, onError }) => 
 }
 
 export const { playClip, stopClip } = createAudioChannel(startClip)
+
+/** The library has this method, though its types leave it out. */
+type VolumeReader = { getSystemVolume: (onVolume: (volume: number) => void) => void }
+
+/** The system's volume, from 0 to 1. The method belongs to a sound but reads nothing of it, so none is loaded. */
+export const readSystemVolume = (): Promise<number> =>
+  new Promise(resolve => {
+    const reader = Sound.prototype as Sound & VolumeReader
+    reader.getSystemVolume(resolve)
+  })

@@ -1,7 +1,9 @@
 import { AppState, Platform } from 'react-native'
 import { VolumeManager } from 'react-native-volume-manager'
 
-/** On iOS the library reads the volume off a system slider, which can hold 0 until it has caught up. */
+import { readSystemVolume } from './audio'
+
+/** iOS can give an old volume until the audio session is active, which follows a launch or a return. */
 export const IOS_SETTLE_MS = 1000
 
 const listeners = new Set<() => void>()
@@ -25,9 +27,15 @@ const update = (change: Partial<typeof device>): void => {
   }
 }
 
+const readsZero = async (): Promise<boolean> => {
+  const { volume } = await VolumeManager.getVolume()
+  // On iOS that comes from a slider that is in no window, and a missing slider reads 0 too.
+  return volume === 0 && (Platform.OS !== 'ios' || (await readSystemVolume()) === 0)
+}
+
 const readVolume = (): void => {
-  VolumeManager.getVolume().then(
-    ({ volume }) => update({ isVolumeZero: volume === 0 }),
+  readsZero().then(
+    isVolumeZero => update({ isVolumeZero }),
     () => update({ isVolumeZero: false }),
   )
 }

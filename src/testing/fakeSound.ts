@@ -1,6 +1,8 @@
 // A stand-in for react-native-sound 0.13, written from its source. Tests watch and steer it through `speaker`.
 import { Platform } from 'react-native'
 
+import { systemVolume } from './fakeVolume'
+
 /** Android runs out of players somewhere above this number. */
 const MAX_PLAYERS = 10
 
@@ -77,6 +79,11 @@ export default class Sound {
         }
       }
     }
+    return this
+  }
+
+  getSystemVolume(onVolume: (volume: number) => void): this {
+    void Promise.resolve().then(() => onVolume(systemVolume()))
     return this
   }
 

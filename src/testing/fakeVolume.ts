@@ -1,4 +1,4 @@
-// A stand-in for react-native-volume-manager 2.0, written from its source.
+// A stand-in for react-native-volume-manager 2.2, written from its source.
 import { Platform } from 'react-native'
 import type { AndroidVolumeTypes, RingMuteSwitchStatus, VolumeResult } from 'react-native-volume-manager'
 
@@ -7,6 +7,7 @@ const AUDIBLE_VOLUME = 0.5
 const volumeListeners = new Set<(result: VolumeResult) => void>()
 const silentListeners = new Set<(status: RingMuteSwitchStatus) => void>()
 let mediaVolume = AUDIBLE_VOLUME
+let hasSlider = true
 
 const listen = <T>(listeners: Set<T>, listener: T) => {
   listeners.add(listener)
@@ -14,9 +15,18 @@ const listen = <T>(listeners: Set<T>, listener: T) => {
 }
 
 export const VolumeManager = {
-  getVolume: (): Promise<VolumeResult> => Promise.resolve({ volume: mediaVolume }),
+  getVolume: (): Promise<VolumeResult> => Promise.resolve({ volume: hasSlider ? mediaVolume : 0 }),
   addVolumeListener: (listener: (result: VolumeResult) => void) => listen(volumeListeners, listener),
-  addSilentListener: (listener: (status: RingMuteSwitchStatus) => void) => listen(silentListeners, listener),
+  addSilentListener: (listener: (status: RingMuteSwitchStatus) => void) =>
+    Platform.OS === 'ios' ? listen(silentListeners, listener) : { remove: () => undefined },
+}
+
+/** The phone's true volume, which react-native-sound reports. */
+export const systemVolume = (): number => mediaVolume
+
+/** On iOS `getVolume` reads a slider, and reads 0 if it found none. Changes are still reported. */
+export const loseSlider = (): void => {
+  hasSlider = false
 }
 
 /** A change that the library does not report, as when the app is closed or in the background. */

@@ -85,6 +85,17 @@ describe('mute', () => {
     expect(isMuted()).toBe(false)
   })
 
+  it.each([
+    { volume: 0.5, isMuted: false },
+    { volume: 0, isMuted: true },
+  ])('believes the 0 of a missing iOS slider only if the system agrees, at $volume', async ({ volume, isMuted }) => {
+    device.loseSlider()
+    device.setVolumeUnnoticed(volume)
+    const mute = await launch('ios')
+    await jest.runAllTimersAsync()
+    expect(mute.isMuted()).toBe(isMuted)
+  })
+
   it("ignores Android's ringer", async () => {
     const { isMuted } = await launch('android')
     device.setVolume(0, 'ring')
