@@ -1,7 +1,11 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
     <!-- Granted without a prompt. Vibrating without it throws where JavaScript cannot catch it. -->
     <uses-permission android:name="android.permission.VIBRATE" />
+
+    <!-- react-native-file-access declares this for its downloads, which the app never uses. -->
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" tools:node="remove" />
 
     <!-- React Navigation does not support predictive back, so enableOnBackInvokedCallback is off. -->
     <application

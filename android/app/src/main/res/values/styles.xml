@@ -2,6 +2,8 @@
 
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:windowBackground">@color/navy</item>
+        <!-- Every screen is navy at the top, so the icons are light by day too. A "light" bar has dark icons. -->
+        <item name="android:windowLightStatusBar">false</item>
     </style>
 
     <style name="LaunchTheme" parent="AppTheme">
