@@ -94,6 +94,16 @@ describe('the Xcode project', () => {
     )
   })
 
+  it("has the Android project's build number", () => {
+    const versionCode = /versionCode (\d+)/.exec(readFileSync('android/app/build.gradle', 'utf8'))?.[1]
+    const builds = Object.values(objects).flatMap(object => object.buildSettings?.CURRENT_PROJECT_VERSION ?? [])
+    expect(builds.map(String)).toEqual([versionCode, versionCode])
+  })
+
+  it('has the gem that CocoaPods needs on Ruby 3.4', () => {
+    expect(readFileSync('Gemfile', 'utf8')).toMatch(/^gem 'nkf'$/m)
+  })
+
   it('has the one target that the scheme and the Podfile name', () => {
     const scheme = readXml(`${PROJECT}/xcshareddata/xcschemes/${name}.xcscheme`)
     const targets = attributesOf(scheme, 'BuildableReference').map(reference => reference.BlueprintIdentifier)
@@ -137,6 +147,20 @@ describe('the iOS app', () => {
     const source = readFileSync(`${IOS_APP}/AppDelegate.swift`, 'utf8')
     expect(source).toMatch(/class SceneDelegate: .+UIWindow\(windowScene: .+\.startReactNative\(/s)
     expect(source).not.toContain('UIWindow(frame:')
+  })
+
+  it('keeps the status bar light, from the launch screen on', () => {
+    expect(info).toMatchObject({
+      UIStatusBarStyle: 'UIStatusBarStyleLightContent',
+      UIViewControllerBasedStatusBarAppearance: true,
+    })
+    const source = readFileSync(`${IOS_APP}/AppDelegate.swift`, 'utf8')
+    expect(source).toContain('override var preferredStatusBarStyle: UIStatusBarStyle { .lightContent }')
+    expect(source).toContain('override var childForStatusBarStyle: UIViewController? { nil }')
+    expect(source).toMatch(/override func createRootViewController\(\) -> UIViewController \{\s+RootViewController\(\)/)
+    expect(readFileSync('node_modules/react-native/Libraries/AppDelegate/RCTReactNativeFactory.mm', 'utf8')).toContain(
+      '[_delegate createRootViewController]',
+    )
   })
 
   it('has everything that its launch screen refers to', () => {
