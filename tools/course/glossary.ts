@@ -1,13 +1,18 @@
-import { existsSync } from 'node:fs'
-
 import type { DictEntry } from '../../src/models/course'
 import type { WordUse } from './phraseLine'
-import { check, fieldsOf, readEach, readLines } from './sourceFile'
+import { check, fieldsOf, readRows, tryEach } from './sourceFile'
+import * as kinds from './typing'
 
 /** Null for a word that is shown without a gloss. */
 export type Glossary = Map<string, DictEntry | null>
 
 const NO_ENTRY = '-'
+const FIELDS = {
+  word: kinds.code,
+  'numbered pinyin': kinds.code,
+  traditional: kinds.traditional,
+  glosses: kinds.glosses,
+}
 
 export const glossKey = ({ segment, label, reading }: WordUse): string =>
   `${segment}${label ? `@${label}` : ''} | ${reading}`
@@ -15,15 +20,10 @@ export const glossKey = ({ segment, label, reading }: WordUse): string =>
 export const glossRow = (use: WordUse, entry: DictEntry | undefined): string =>
   `${glossKey(use)} | ${entry?.traditional ?? NO_ENTRY} | ${entry?.glosses.join(' / ') ?? NO_ENTRY}`
 
-export const readGlossary = (path: string): Glossary => {
+export const readGlossary = (path: string): { glossary: Glossary; faults: string[] } => {
   const glossary: Glossary = new Map()
-  readEach(existsSync(path) ? readLines(path) : [], ({ text }) => {
-    const [word = '', reading = '', traditional = '', glosses = ''] = fieldsOf(text, [
-      'word',
-      'numbered pinyin',
-      'traditional',
-      'glosses',
-    ])
+  const { faults } = tryEach(readRows(path), ({ text }) => {
+    const [word = '', reading = '', traditional = '', glosses = ''] = fieldsOf(text, FIELDS)
     const [segment = '', label] = word.split('@')
     const key = glossKey({ segment, label, reading })
     check(/^[A-Za-z:]+[1-5]( [a-z:]+[1-5])*$/.test(reading), `"${reading}" is not numbered pinyin`)
@@ -36,5 +36,5 @@ export const readGlossary = (path: string): Glossary => {
     const entry = { simplified: segment, traditional, pinyinNumbered: reading, glosses: glosses.split(' / ') }
     glossary.set(key, glosses === NO_ENTRY ? null : entry)
   })
-  return glossary
+  return { glossary, faults }
 }

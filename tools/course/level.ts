@@ -4,9 +4,12 @@ import { join } from 'node:path'
 import { LEVELS, PHRASES_PER_UNIT, type Unit, unitOfOrder } from '../../src/models/course'
 import { type Glossary, readGlossary } from './glossary'
 import { type PhraseLine, readPhraseLine } from './phraseLine'
-import { type SourceLine, check, readEach, readLines } from './sourceFile'
+import { type SourceLine, check, readEach, readField, readLines } from './sourceFile'
+import { english } from './typing'
 
 export type LevelSource = { level: number; phrasesPath: string; glossesPath: string }
+
+export type CourseSource = { levels: LevelSource[]; patternsPath: string; lookalikesPath: string }
 
 const sourceIn = (folder: string, level: number): LevelSource => ({
   level,
@@ -14,26 +17,31 @@ const sourceIn = (folder: string, level: number): LevelSource => ({
   glossesPath: join(folder, `hsk${level}`, 'glosses.txt'),
 })
 
-/** Each level from the last of the folders that has it. */
-export const findLevels = (...folders: string[]): LevelSource[] =>
-  LEVELS.flatMap(level =>
-    folders
-      .map(folder => sourceIn(folder, level))
-      .filter(source => existsSync(source.phrasesPath))
-      .slice(-1),
-  )
+/** A level in `draftsFolder` takes the place of the one in `folder`. */
+export const findCourse = (folder: string, draftsFolder = folder): CourseSource => ({
+  levels: LEVELS.flatMap(
+    level =>
+      [sourceIn(draftsFolder, level), sourceIn(folder, level)].find(source => existsSync(source.phrasesPath)) ?? [],
+  ),
+  patternsPath: join(folder, 'patterns.txt'),
+  lookalikesPath: join(folder, 'lookalikes.txt'),
+})
 
-export const levelsWithDrafts = (): LevelSource[] => findLevels('content', join('content', 'drafts'))
+export const courseWithDrafts = (): CourseSource => findCourse('content', join('content', 'drafts'))
 
 export const namedLevel = (argument: string | undefined): LevelSource => {
-  const source = levelsWithDrafts().find(({ level }) => String(level) === argument)
+  const source = courseWithDrafts().levels.find(({ level }) => String(level) === argument)
   check(source, 'Name a level, 1 to 6, that has a phrases.txt.')
   return source
 }
 
-/** The level's own rows, over those of the levels below it. */
-export const glossaryFor = (level: number, sources: LevelSource[]): Glossary =>
-  new Map(sources.filter(source => source.level <= level).flatMap(source => [...readGlossary(source.glossesPath)]))
+/** The level's own rows, over those of the levels below it. A bad row stops only the level that holds it. */
+export const glossaryFor = (source: LevelSource, { levels }: CourseSource): Glossary => {
+  const { glossary, faults } = readGlossary(source.glossesPath)
+  check(faults.length === 0, faults.join('\n'))
+  const below = levels.filter(({ level }) => level < source.level)
+  return new Map([...below.flatMap(({ glossesPath }) => [...readGlossary(glossesPath).glossary]), ...glossary])
+}
 
 export const readLevel = ({
   level,
@@ -44,7 +52,7 @@ export const readLevel = ({
   let count = 0
   const lines = readEach(sourceLines, line => {
     if (line.text.startsWith('#')) {
-      const title = line.text.slice(1).trim()
+      const title = readField(line.text.slice(1), english)
       units.push({ level, unit: units.length + 1, title })
       check(title && line !== sourceLines.at(-1), 'a unit needs a title and phrases')
       check(

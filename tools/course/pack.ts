@@ -1,13 +1,16 @@
-import { type DictEntry, type Pack, type Phrase, phraseIdOf, unitOfOrder } from '../../src/models/course'
-import { wordIdOf } from '../../src/models/words'
+import { type DictEntry, type Pack, phraseIdOf, unitOfOrder } from '../../src/models/course'
 import { glossKey } from './glossary'
-import { type LevelSource, glossaryFor, readLevel } from './level'
+import { type CourseSource, type LevelSource, glossaryFor, readLevel } from './level'
+import { findClashes } from './lookalikes'
+import { withNewWords } from './newWords'
+import { checkPatternIds, readPatterns } from './patterns'
 import { check, readEach } from './sourceFile'
 
 export const PACK_PATH = 'assets/content/pack.json'
 
-/** Builds the `wanted` levels. All of `sources` lend their glosses. */
-export const buildPack = (sources: LevelSource[], wanted = sources): Pack => {
+/** A pack of the `wanted` levels, each checked by itself. All of the course's levels lend their glosses. */
+export const buildLevels = (course: CourseSource, wanted: LevelSource[]): Pack => {
+  const known = readPatterns(course.patternsPath)
   const dictionary: DictEntry[] = []
   const indexes = new Map<string, number>()
   const indexOf = (entry: DictEntry): number => {
@@ -16,22 +19,13 @@ export const buildPack = (sources: LevelSource[], wanted = sources): Pack => {
     indexes.set(key, index)
     return index
   }
-  const met = new Set<string>()
-  const meet = (senses: Phrase['senses']): number[] =>
-    senses.flatMap((sense, index) => {
-      const entry = dictionary[sense ?? -1]
-      if (!entry || met.has(wordIdOf(entry))) {
-        return []
-      }
-      met.add(wordIdOf(entry))
-      return [index]
-    })
 
   const levels = wanted.map(source => {
     const { level } = source
-    const glossary = glossaryFor(level, sources)
+    const glossary = glossaryFor(source, course)
     const { units, lines } = readLevel(source)
-    const phrases = readEach(lines, ({ order, hanzi, pinyin, english, words, blankable }): Phrase => {
+    const phrases = readEach(lines, ({ order, hanzi, pinyin, english, words, blankable, tight, patterns }) => {
+      checkPatternIds(patterns, level, known)
       const id = phraseIdOf(level, order)
       const senses = words.map(word => {
         const entry = glossary.get(glossKey(word))
@@ -40,29 +34,28 @@ export const buildPack = (sources: LevelSource[], wanted = sources): Pack => {
       })
       const segments = words.map(word => word.segment)
       const unit = unitOfOrder(order)
-      return {
-        id,
-        level,
-        unit,
-        order,
-        hanzi,
-        pinyin,
-        english,
-        segments,
-        audioFile: `${id}.mp3`,
-        blankable,
-        senses,
-        newWords: meet(senses),
-      }
+      const marks = { ...(tight.length > 0 && { tight }), ...(patterns.length > 0 && { patterns }) }
+      const audioFile = `${id}.mp3`
+      return { id, level, unit, order, hanzi, pinyin, english, segments, audioFile, blankable, senses, ...marks }
     })
     return { units, phrases }
   })
+  const phrases = levels.flatMap(level => level.phrases)
+  const shown = new Set(phrases.flatMap(phrase => phrase.patterns ?? []))
   return {
     units: levels.flatMap(level => level.units),
-    phrases: levels.flatMap(level => level.phrases),
-    patterns: [],
+    phrases: withNewWords(phrases, dictionary),
+    patterns: [...known.values()].filter(({ id }) => shown.has(id)),
     dictionary,
   }
+}
+
+/** The whole course, whose levels must also agree with each other. */
+export const buildPack = (course: CourseSource): Pack => {
+  const pack = buildLevels(course, course.levels)
+  const clashes = findClashes(course, course.levels)
+  check(clashes.length === 0, clashes.map(({ message }) => message).join('\n'))
+  return pack
 }
 
 /** One record a line, so that a correction is a small diff. */

@@ -1,7 +1,7 @@
 import { course, phraseWith, phrases } from '../../testing/course'
 import { fromNumbered, syllablesOf, withTone } from '../pinyin'
-import { spokenWords } from '../toneChange'
-import { wordsOf } from '../words'
+import { type SpokenWord, spokenWords } from '../toneChange'
+import { wordIdOf, wordsOf } from '../words'
 
 describe('pinyin', () => {
   it.each([
@@ -42,6 +42,9 @@ describe('pinyin', () => {
 })
 
 describe('third tones', () => {
+  const tonesOf = (words: SpokenWord[]): string =>
+    words.map(word => word.syllables.map(syllable => syllable.spokenTone).join('')).join(' ')
+
   it.each([
     ['你好', 'nǐhǎo!', '23'],
     ['展览馆', 'zhǎnlǎnguǎn.', '223'],
@@ -54,12 +57,28 @@ describe('third tones', () => {
     ['想想', 'xiǎngxiang.', '25'],
     ['哪儿 有', 'nǎr yǒu?', '2 3'],
   ])('in %s (%s) are said %s', (words, pinyin, tones) => {
-    const spoken = spokenWords({ segments: words.split(' '), pinyin })
-    expect(spoken.map(word => word.syllables.map(syllable => syllable.spokenTone).join('')).join(' ')).toBe(tones)
+    expect(tonesOf(spokenWords({ segments: words.split(' '), pinyin }))).toBe(tones)
+  })
+
+  it.each([
+    ['两 碗 米饭', 'liǎng wǎn mǐfàn.', [], '3 2 34'],
+    ['两 碗 米饭', 'liǎng wǎn mǐfàn.', [0], '2 2 34'],
+    ['我 左 脚 很 疼', 'wǒ zuǒ jiǎo hěn téng.', [1], '3 2 2 3 2'],
+    ['好 我 来', 'hǎo, wǒ lái.', [0], '3 3 2'],
+  ])('in %s (%s), tight after %j, are said %s', (words, pinyin, tight, tones) => {
+    expect(tonesOf(spokenWords({ segments: words.split(' '), pinyin, tight }))).toBe(tones)
   })
 })
 
 describe('words', () => {
+  it.each([
+    ['还', 'huan2', '还-huan2'],
+    ['女儿', 'nu:3 er2', '女儿-nv3-er2'],
+    ['中国', 'Zhong1 guo2', '中国-zhong1-guo2'],
+  ])('know %s %s as %s', (simplified, pinyinNumbered, id) => {
+    expect(wordIdOf({ simplified, traditional: simplified, pinyinNumbered, glosses: [] })).toBe(id)
+  })
+
   it("spell each phrase's characters and pinyin again", () => {
     const respelt = phrases.map(phrase => {
       const words = wordsOf(phrase, course.dictionary)

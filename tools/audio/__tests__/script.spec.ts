@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { fromNumbered } from '../../../src/models/pinyin'
+import { scriptOf } from '../speech/script'
 import { scriptFor, unknownTokens } from './helpers'
 
 const SYLLABLES = readFileSync(join(__dirname, 'fixtures/syllables.txt'), 'utf8').trim().split(/\s+/)
@@ -54,6 +55,11 @@ describe('a script', () => {
     const { says, tokens } = scriptFor('你好 我 很 好 啊', 'nǐhǎo, wǒ hěn hǎo a!')
     expect(says).toBe('ni2hao3, wo3 hen2 hao3 a5!')
     expect(tokens).toBe('$ni↗xau↓, wo↓ xə↗n xau↓ a!$')
+  })
+
+  it('changes the tones of a tight group first', () => {
+    const phrase = { segments: ['两', '碗', '米饭'], pinyin: 'liǎng wǎn mǐfàn.', tight: [0] }
+    expect(scriptOf(phrase).says).toBe('liang2 wan2 mi3fan4.')
   })
 
   it('starts a tone after a voiceless initial, and with a voiced one', () => {

@@ -1,24 +1,14 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
-
-import { findLevels } from '../level'
 import { buildPack } from '../pack'
+import { scratchCourse } from './scratchCourse'
 
 const PHRASES =
   '# Tea\n1 | 我 [喝] 茶。 | wǒ hē chá. | I drink tea.\n2 | 茶， 我 不 [喝]@eat！ | chá, wǒ bù hē! | No tea for me!\n'
 const GLOSSES =
   '我 | wo3 | 我 | I / me\n喝 | he1 | 喝 | to drink\n喝@eat | he1 | 喝 | to have\n茶 | cha2 | 茶 | tea\n不 | bu4 | - | -\n'
 
-const folder = mkdtempSync(join(tmpdir(), 'course-'))
-afterAll(() => rmSync(folder, { recursive: true }))
-
-const build = (phrases: string | Buffer, glosses = GLOSSES) => {
-  mkdirSync(join(folder, 'hsk1'), { recursive: true })
-  writeFileSync(join(folder, 'hsk1/phrases.txt'), phrases)
-  writeFileSync(join(folder, 'hsk1/glosses.txt'), glosses)
-  return buildPack(findLevels(folder))
-}
+const write = scratchCourse()
+const build = (phrases: string | Buffer, glosses = GLOSSES) =>
+  buildPack(write({ 'hsk1/phrases.txt': phrases, 'hsk1/glosses.txt': glosses }))
 
 describe('the course build', () => {
   it('makes a record of each line', () => {

@@ -2,8 +2,10 @@ import { readFileSync } from 'node:fs'
 import * as v from 'valibot'
 
 import type { Pack } from '../../../src/models/course'
-import { findLevels } from '../level'
+import { wordIdOf } from '../../../src/models/words'
+import { findCourse } from '../level'
 import { PACK_PATH, buildPack, packText } from '../pack'
+import { readPatterns } from '../patterns'
 
 const text = readFileSync(PACK_PATH, 'utf8')
 const pack = JSON.parse(text) as Pack
@@ -14,7 +16,7 @@ const some = <Item>(item: v.GenericSchema<Item>) => v.pipe(v.array(item), v.nonE
 
 describe('the pack', () => {
   it('is what its sources build', () => {
-    expect(text.split(/\r?\n/)).toEqual(packText(buildPack(findLevels('content'))).split('\n'))
+    expect(text.split(/\r?\n/)).toEqual(packText(buildPack(findCourse('content'))).split('\n'))
   })
 
   it('has every field in its form', () => {
@@ -67,6 +69,13 @@ describe('the pack', () => {
     expect(faulty).toEqual([])
   })
 
+  it('has each word new once, under a plain id', () => {
+    const ids = pack.dictionary.map(wordIdOf)
+    const taught = pack.phrases.flatMap(({ newWords, senses }) => newWords.map(word => ids[senses[word] ?? -1]))
+    expect(taught.sort()).toEqual([...new Set(ids)].sort())
+    expect(ids.filter(id => !/^\p{Script=Han}+(-[a-z]+[1-5])+$/u.test(id))).toEqual([])
+  })
+
   // Progress is saved under these ids.
   it('keeps every released id, in 76 units', () => {
     const released = [150, 150, 240, 320, 320, 320].flatMap((size, level) =>
@@ -74,5 +83,24 @@ describe('the pack', () => {
     )
     expect(pack.phrases.map(({ id }) => id)).toEqual(released)
     expect(pack.units).toHaveLength(76)
+  })
+})
+
+describe('the patterns', () => {
+  const patterns = [...readPatterns(findCourse('content').patternsPath).values()]
+  // A Chinese sign is about as wide as two Latin ones.
+  const widthOf = (form: string): number => form.replace(/[^ -~]/g, '..').length
+
+  it('have a form that fits a line, a name of two to five words and a note that ends', () => {
+    const faulty = patterns.filter(({ form, name, note }) => {
+      const words = name.match(/[\w']+/g)?.length ?? 0
+      return widthOf(form) > 36 || words < 2 || words > 5 || !/(\.|[?!]")$/.test(note)
+    })
+    expect(faulty).toEqual([])
+  })
+
+  it.each(['form', 'name'] as const)('each have a %s of their own', field => {
+    const texts = patterns.map(pattern => pattern[field])
+    expect(texts.filter((other, place) => texts.indexOf(other) !== place)).toEqual([])
   })
 })

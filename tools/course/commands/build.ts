@@ -2,12 +2,12 @@ import { writeFileSync } from 'node:fs'
 
 import { COURSE_SIZE } from '../../../src/models/course'
 import { runCommand } from '../../command'
-import { findLevels } from '../level'
+import { findCourse } from '../level'
 import { PACK_PATH, buildPack, packText } from '../pack'
 import { check } from '../sourceFile'
 
 runCommand(() => {
-  const pack = buildPack(findLevels('content'))
+  const pack = buildPack(findCourse('content'))
   check(
     pack.phrases.length === COURSE_SIZE,
     `The app opens only a pack of ${COURSE_SIZE} phrases; the sources hold ${pack.phrases.length}.`,

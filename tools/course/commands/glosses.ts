@@ -4,14 +4,14 @@ import { appendFileSync } from 'node:fs'
 import { runCommand } from '../../command'
 import { entryFor, loadCedict } from '../cedict'
 import { glossKey, glossRow } from '../glossary'
-import { glossaryFor, levelsWithDrafts, namedLevel, readLevel } from '../level'
+import { courseWithDrafts, glossaryFor, namedLevel, readLevel } from '../level'
 
 const KEPT_GLOSSES = 3
 const SHOWN_GLOSSES = 7
 
 runCommand(async ([level]) => {
   const source = namedLevel(level)
-  const glossary = glossaryFor(source.level, levelsWithDrafts())
+  const glossary = glossaryFor(source, courseWithDrafts())
   const uses = readLevel(source).lines.flatMap(line => line.words)
   const cedict = await loadCedict()
   const rows = uniqBy(uses, glossKey)
