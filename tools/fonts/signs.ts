@@ -5,7 +5,7 @@ import type { Pack } from '../../src/models/course'
 export const PACK_PATH = 'assets/content/pack.json'
 const LABELS_PATH = 'src/constants/labels.json'
 
-const CHINESE_PUNCTUATION = '，。？！、：；'
+const CHINESE_PUNCTUATION = '，。？！、：；…'
 /** These look different in a Japanese font, so they show at a glance which font drew them. */
 const TELLTALE_HANZI = '直骨今画门'
 const CHINESE_SIGN = /[\p{Script=Han}\u3000-\u303f\uff00-\uffef]/u
@@ -24,20 +24,21 @@ const distinctSigns = (texts: string[]): string[] => [...new Set(texts.join('').
 
 /** The dictionary's traditional forms are never shown, so they are left out. */
 export const signsOf = (pack: Pack, labels: unknown): Signs => {
-  const labelSigns = distinctSigns(stringsIn(labels))
+  const mixedSigns = distinctSigns([...stringsIn(labels), ...pack.patterns.flatMap(({ form, note }) => [form, note])])
   return {
     chinese: distinctSigns([
       CHINESE_PUNCTUATION,
       TELLTALE_HANZI,
       ...pack.phrases.map(phrase => phrase.hanzi),
       ...pack.dictionary.map(entry => entry.simplified),
-      ...labelSigns.filter(sign => CHINESE_SIGN.test(sign)),
+      ...mixedSigns.filter(sign => CHINESE_SIGN.test(sign)),
     ]),
     latin: distinctSigns([
       ...pack.units.map(unit => unit.title),
+      ...pack.patterns.map(pattern => pattern.name),
       ...pack.phrases.flatMap(phrase => [phrase.pinyin, phrase.english]),
       ...pack.dictionary.flatMap(entry => entry.glosses),
-      ...labelSigns.filter(sign => !CHINESE_SIGN.test(sign)),
+      ...mixedSigns.filter(sign => !CHINESE_SIGN.test(sign)),
     ]),
   }
 }

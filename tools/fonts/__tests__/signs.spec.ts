@@ -19,7 +19,7 @@ const pack: Pack = {
       newWords: [0],
     },
   ],
-  patterns: [],
+  patterns: [{ id: 'bi', level: 2, form: 'A 比……', name: 'more … than', note: 'Just 他 (he).' }],
   dictionary: [{ simplified: '谢谢', traditional: '謝謝', pinyinNumbered: 'xie4 xie5', glosses: ['thank you'] }],
 }
 
@@ -32,6 +32,13 @@ describe('signsOf', () => {
 
   it('gives titles, pinyin, English and glosses to the Latin font', () => {
     expect(signsOf(pack, {}).latin).toEqual(expect.arrayContaining([...'éèTy']))
+  })
+
+  it("splits a pattern's form and note between the fonts", () => {
+    const { chinese, latin } = signsOf(pack, {})
+    expect(chinese).toEqual(expect.arrayContaining([...'比他…']))
+    expect(latin).toEqual(expect.arrayContaining([...'AJ(m…']))
+    expect(latin).not.toContain('比')
   })
 
   it('splits nested labels between the fonts, and ignores their keys and line breaks', () => {
