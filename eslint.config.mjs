@@ -6,11 +6,28 @@ import { defineConfig, globalIgnores } from 'eslint/config'
 import { readdirSync } from 'node:fs'
 
 // A folder imports only from those after it, and no route imports another.
-const LAYERS = ['navigation', 'routes', 'components', 'hooks', 'store', 'services', 'models', 'constants']
+const LAYERS = [
+  'app',
+  'navigation',
+  'routes',
+  'features/deck',
+  'features/today',
+  'features/exercise',
+  'features/phrase',
+  'features/course',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'models',
+  'constants',
+]
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `src/${layer}`,
   from: LAYERS.slice(0, index + 1).map(above => `src/${above}`),
 }))
+// Plain parts know nothing of the store or the course.
+const plainZone = { target: 'src/components', from: ['src/store', 'src/models'] }
 const routeZones = readdirSync('src/routes').map(route => ({
   target: `src/routes/${route}`,
   from: 'src/routes',
@@ -51,7 +68,7 @@ export default defineConfig([
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: false, whitelist: ['lucide-static'] }],
       'import-x/no-relative-packages': 'off',
       'import-x/no-rename-default': 'off',
-      'import-x/no-restricted-paths': ['error', { zones: [...layerZones, ...routeZones] }],
+      'import-x/no-restricted-paths': ['error', { zones: [...layerZones, plainZone, ...routeZones] }],
       'import-x/order': 'off',
       'import-x/prefer-default-export': 'off',
       'react/function-component-definition': ['error', { namedComponents: 'arrow-function' }],

@@ -5,7 +5,7 @@ import 'react-native-get-random-values'
 import { AppRegistry } from 'react-native'
 
 import { name } from './app.json'
-import App from './src/App'
+import App from './src/app/App'
 
 // Metro defers an import until its first use, and the mute state has to be known by then.
 import './src/services/mute'

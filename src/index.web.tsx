@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client'
 import { enableScreens } from 'react-native-screens'
 
-import App from './App'
+import App from './app/App'
 
 // Off by default in a browser, which leaves hidden tabs within reach of the keyboard.
 enableScreens()

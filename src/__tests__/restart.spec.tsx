@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen } from '@testing-library/react-native'
 
-import App from '../App'
+import App from '../app/App'
 import { recordOf, savedRows } from '../testing/learners'
 import { NOW, tapButton, textById, wait } from '../testing/renderApp'
 

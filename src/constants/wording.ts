@@ -3,7 +3,7 @@ import labels from './labels.json'
 export { labels }
 
 /** Fills `{name}` with a value, and `{count|day|days}` with the form that fits it. */
-export const fill = (label: string, values: Record<string, string | number>): string =>
+export const formatLabel = (label: string, values: Record<string, string | number>): string =>
   label.replace(/\{(\w+)(?:\|([^|}]*)\|([^}]*))?\}/g, (_, name: string, one?: string, other?: string) => {
     const form = values[name] === 1 ? one : other
     return form ?? String(values[name])

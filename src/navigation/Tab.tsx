@@ -7,12 +7,12 @@ import { Platform } from 'react-native'
 import styled from 'styled-components/native'
 
 import type { TabRoutes } from '../@types/routes'
-import Icon, { type Drawing } from '../components/Icon'
-import Touchable from '../components/Touchable'
+import Touchable from '../components/controls/Touchable'
+import Icon, { type Drawing } from '../components/text/Icon'
 import { Fine } from '../components/text/Latin'
 import { color } from '../constants/theme'
 import { RADIUS, SIZE, SPACE } from '../constants/theme/spacings'
-import { fill, labels } from '../constants/wording'
+import { formatLabel, labels } from '../constants/wording'
 import { useAppSelector } from '../store/hooks'
 import { selectDueCount } from '../store/selectors'
 
@@ -60,7 +60,7 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
     <Target
       role={ROLE}
       aria-selected={selected}
-      aria-label={count > 0 ? fill(labels.tabs.reviewDue, { count }) : label}
+      aria-label={count > 0 ? formatLabel(labels.tabs.reviewDue, { count }) : label}
       testID={`tab-${label.toLowerCase()}`}
       onPress={onPress}
     >

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import type { TabRoutes } from '../@types/routes'
-import RepeatGuard from '../components/RepeatGuard'
-import { Column } from '../components/layout'
+import RepeatGuard from '../components/controls/RepeatGuard'
+import { Column } from '../components/page/layout'
 import { color } from '../constants/theme'
 import Tab from './Tab'
 

@@ -14,15 +14,20 @@ import { settingsReducer } from './settings'
 import { type StorageStatus, otherTabFound, storageStatusReducer } from './storageStatus'
 import { type Toast, toastReducer, toastShown } from './toast'
 
-export type AppState = SavedState & { course: Course; clock: number; toast: Toast | null; storageStatus: StorageStatus }
+export type RootState = SavedState & {
+  course: Course
+  clock: number
+  toast: Toast | null
+  storageStatus: StorageStatus
+}
 
-export type AppStore = EnhancedStore<AppState>
+export type AppStore = EnhancedStore<RootState>
 
 export const createStore = (course: Course, storage: KeyValueStorage): AppStore => {
   const rows = createRowStorage(storage)
   let store: AppStore
 
-  const persistence: PersistConfig<AppState> & { deserialize: boolean } = {
+  const persistence: PersistConfig<RootState> & { deserialize: boolean } = {
     key: 'root',
     version: FORMAT,
     whitelist: [...SAVED_SLICES],

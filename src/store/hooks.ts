@@ -1,7 +1,7 @@
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
-import type { AppState, AppStore } from './createStore'
+import type { RootState, AppStore } from './createStore'
 
 export const useAppStore = useStore.withTypes<AppStore>()
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>()
-export const useAppSelector = useSelector.withTypes<AppState>()
+export const useAppSelector = useSelector.withTypes<RootState>()

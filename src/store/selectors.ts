@@ -14,7 +14,7 @@ import {
   masteryOf,
   scheduleUnit,
 } from '../models/schedule'
-import type { AppState } from './createStore'
+import type { RootState } from './createStore'
 import type { ProgressState } from './progress'
 
 const NO_RECORDS: UnitRecords = {}
@@ -31,35 +31,35 @@ const scheduleOf = (records: UnitRecords, course: Course): UnitSchedule => {
   return schedule
 }
 
-export const selectCourse = (state: AppState): Course => state.course
+export const selectCourse = (state: RootState): Course => state.course
 
-export const selectRecord = (state: AppState, phraseId: string): PhraseProgress | undefined =>
+export const selectRecord = (state: RootState, phraseId: string): PhraseProgress | undefined =>
   state.progress[unitKeyOfId(phraseId)]?.[phraseId]
 
-export const selectUnitRecords = (state: AppState, unit: UnitRef): UnitRecords =>
+export const selectUnitRecords = (state: RootState, unit: UnitRef): UnitRecords =>
   state.progress[unitKey(unit)] ?? NO_RECORDS
 
 const schedulesOf = lruMemoize((progress: ProgressState, course: Course) =>
   Object.values(progress).map(records => scheduleOf(records, course)),
 )
 
-export const selectSchedules = (state: AppState): UnitSchedule[] => schedulesOf(state.progress, state.course)
+export const selectSchedules = (state: RootState): UnitSchedule[] => schedulesOf(state.progress, state.course)
 
 const dueCountOf = lruMemoize(countDue)
 
-export const selectDueCount = (state: AppState): number => dueCountOf(selectSchedules(state), state.clock)
+export const selectDueCount = (state: RootState): number => dueCountOf(selectSchedules(state), state.clock)
 
-export const selectLaterTodayCount = (state: AppState): number =>
+export const selectLaterTodayCount = (state: RootState): number =>
   countDue(selectSchedules(state), endOfDay(state.clock)) - selectDueCount(state)
 
-export const selectMastery = (state: AppState, units: UnitRef[]): Mastery =>
+export const selectMastery = (state: RootState, units: UnitRef[]): Mastery =>
   masteryOf(units.map(unit => scheduleOf(selectUnitRecords(state, unit), state.course)))
 
-export const selectLastUnit = ({ course, settings }: AppState): CourseUnit | undefined =>
+export const selectLastUnit = ({ course, settings }: RootState): CourseUnit | undefined =>
   settings.lastUnit ? findUnit(course, settings.lastUnit) : undefined
 
 /** The first unit with a new phrase, looking on from the last one opened. */
-export const selectNextUnit = (state: AppState): CourseUnit | undefined => {
+export const selectNextUnit = (state: RootState): CourseUnit | undefined => {
   const { units } = state.course
   const last = selectLastUnit(state)
   const start = last ? units.indexOf(last) : 0
@@ -70,7 +70,7 @@ export const selectNextUnit = (state: AppState): CourseUnit | undefined => {
 }
 
 /** By unit key. A level's quiz counts toward no unit. */
-export const selectBestScores = createSelector([(state: AppState) => state.attempts], attempts => {
+export const selectBestScores = createSelector([(state: RootState) => state.attempts], attempts => {
   const best = new Map<string, number>()
   attempts.forEach(attempt => {
     if (attempt.unit !== null) {
@@ -83,4 +83,4 @@ export const selectBestScores = createSelector([(state: AppState) => state.attem
 
 const attemptOf = lruMemoize((attempts: PackedAttempt[], id: string) => attempts.findLast(attempt => attempt.id === id))
 
-export const selectAttempt = (state: AppState, id: string): PackedAttempt | undefined => attemptOf(state.attempts, id)
+export const selectAttempt = (state: RootState, id: string): PackedAttempt | undefined => attemptOf(state.attempts, id)

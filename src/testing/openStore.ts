@@ -1,4 +1,4 @@
-import { type AppState, type AppStore, createStore } from '../store/createStore'
+import { type RootState, type AppStore, createStore } from '../store/createStore'
 import { SAVED_SLICES } from '../store/persistence/format'
 import { course } from './course'
 import type { MemoryStorage } from './memoryStorage'
@@ -12,5 +12,5 @@ export const openStore = async (storage: MemoryStorage): Promise<AppStore> => {
   return store
 }
 
-export const savedPart = (store: AppStore): Partial<AppState> =>
+export const savedPart = (store: AppStore): Partial<RootState> =>
   Object.fromEntries(SAVED_SLICES.map(slice => [slice, store.getState()[slice]]))

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { AppState, type AppStateStatus } from 'react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
 
-import { AppWith, openStore } from '../App'
+import { AppWith, openStore } from '../app/App'
 import type { PhraseProgress } from '../models/boxes'
 import { stopClip } from '../services/audio'
 import type { AppStore } from '../store/createStore'

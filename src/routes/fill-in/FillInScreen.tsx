@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react'
 
 import type { RootScreenProps } from '../../@types/routes'
-import WithUnit from '../../components/WithUnit'
+import WithUnit from '../../features/course/WithUnit'
 import RunningRound from './components/RunningRound'
 
 const FillInScreen = ({ route }: RootScreenProps<'FillIn'>): ReactElement => {

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
 
 import type { CourseScreenProps } from '../../@types/routes'
-import Page from '../../components/Page'
+import Page from '../../components/page/Page'
 import { useAppSelector } from '../../store/hooks'
 import { selectCourse } from '../../store/selectors'
 import HomeActions from './components/HomeActions'
-import HomeBand from './components/HomeBand'
+import HomeHeader from './components/HomeHeader'
 import LevelCard from './components/LevelCard'
 
 const HomeScreen = ({ navigation }: CourseScreenProps<'Home'>): ReactElement => {
   const { levels } = useAppSelector(selectCourse)
   return (
-    <Page header={<HomeBand />} footer={<HomeActions />}>
+    <Page header={<HomeHeader />} footer={<HomeActions />}>
       {levels.map(level => (
         <LevelCard
           key={level.level}

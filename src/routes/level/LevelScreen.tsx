@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 
 import type { CourseScreenProps } from '../../@types/routes'
-import Band from '../../components/Band'
-import Button from '../../components/Button'
-import NotFound from '../../components/NotFound'
-import Page from '../../components/Page'
-import { fill, labels } from '../../constants/wording'
+import Button from '../../components/controls/Button'
+import Header from '../../components/page/Header'
+import Page from '../../components/page/Page'
+import { formatLabel, labels } from '../../constants/wording'
+import NotFound from '../../features/course/NotFound'
 import { useScreenfulFirst } from '../../hooks/useScreenfulFirst'
 import { findLevel } from '../../models/courseIndex'
 import { useAppSelector } from '../../store/hooks'
@@ -21,9 +21,9 @@ const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level
   return (
     <Page
       header={
-        <Band
-          title={fill(labels.common.level, { level })}
-          subtitle={fill(labels.common.phrases, { count: phrases.length })}
+        <Header
+          title={formatLabel(labels.common.level, { level })}
+          subtitle={formatLabel(labels.common.phrases, { count: phrases.length })}
           onBack={navigation.goBack}
         />
       }

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import type { CourseScreenProps } from '../../@types/routes'
-import Band from '../../components/Band'
-import NotFound from '../../components/NotFound'
-import Page from '../../components/Page'
-import WordMeaning from '../../components/WordMeaning'
-import { Panel, Spread } from '../../components/layout'
-import { placeName } from '../../components/names'
+import Header from '../../components/page/Header'
+import Page from '../../components/page/Page'
+import { Panel, Spread } from '../../components/page/layout'
 import { Hanzi } from '../../components/text/Hanzi'
 import { Pinyin, SectionTitle } from '../../components/text/Latin'
 import { labels } from '../../constants/wording'
+import NotFound from '../../features/course/NotFound'
+import { placeName } from '../../features/course/names'
+import WordMeaning from '../../features/phrase/WordMeaning'
 import { fromNumbered } from '../../models/pinyin'
 import { wordsOf } from '../../models/words'
 import { useAppSelector } from '../../store/hooks'
 import { selectCourse } from '../../store/selectors'
-import PhraseHero from './components/PhraseHero'
+import PhraseOverview from './components/PhraseOverview'
 
 const Headword = styled(Spread)`
   justify-content: flex-start;
@@ -28,8 +28,8 @@ const PhraseScreen = ({ navigation, route: { params } }: CourseScreenProps<'Phra
     return <NotFound />
   }
   return (
-    <Page header={<Band title={labels.phrase.title} subtitle={placeName(phrase)} onBack={navigation.goBack} />}>
-      <PhraseHero phrase={phrase} />
+    <Page header={<Header title={labels.phrase.title} subtitle={placeName(phrase)} onBack={navigation.goBack} />}>
+      <PhraseOverview phrase={phrase} />
       <SectionTitle>{labels.phrase.breakdown}</SectionTitle>
       {wordsOf(phrase, dictionary).map(word => (
         <Panel key={word.start} testID='word' $gap='xxs'>

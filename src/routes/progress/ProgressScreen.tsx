@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { FlatList } from 'react-native'
 
-import Band from '../../components/Band'
-import Page, { PAGE_SCROLL } from '../../components/Page'
-import { Panel } from '../../components/layout'
+import Header from '../../components/page/Header'
+import Page, { PAGE_SCROLL } from '../../components/page/Page'
+import { Panel } from '../../components/page/layout'
 import { Body, Strong } from '../../components/text/Latin'
 import { labels } from '../../constants/wording'
 import { useAppSelector } from '../../store/hooks'
@@ -17,7 +17,7 @@ const SCREENS_KEPT = 5
 const ProgressScreen = (): ReactElement => {
   const attempts = useAppSelector(state => state.attempts)
   return (
-    <Page isList header={<Band title={labels.tabs.progress} />}>
+    <Page isList header={<Header title={labels.tabs.progress} />}>
       <FlatList
         {...PAGE_SCROLL}
         data={[...attempts].reverse()}

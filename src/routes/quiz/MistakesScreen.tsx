@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 
 import type { RootScreenProps } from '../../@types/routes'
-import NotFound from '../../components/NotFound'
-import StudyDeck from '../../components/deck/StudyDeck'
-import { useStackedStudy } from '../../components/deck/useStackedStudy'
 import { labels } from '../../constants/wording'
+import NotFound from '../../features/course/NotFound'
+import StudyDeck from '../../features/deck/StudyDeck'
+import { useStackedStudy } from '../../features/deck/useStackedStudy'
 import { isRight } from '../../models/quiz'
 import { selectRecord } from '../../store/selectors'
-import { useAttempt } from './services/useAttempt'
+import { useAttempt } from './hooks/useAttempt'
 
 const MistakesScreen = ({ navigation, route: { params } }: RootScreenProps<'Mistakes'>): ReactElement => {
   const mistakes = useAttempt(params.attemptId)?.answers.filter(answer => !isRight(answer)) ?? []

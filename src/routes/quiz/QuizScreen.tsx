@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import type { RootScreenProps } from '../../@types/routes'
-import NotFound from '../../components/NotFound'
+import NotFound from '../../features/course/NotFound'
 import { findLevel, findUnit } from '../../models/courseIndex'
 import { useAppSelector } from '../../store/hooks'
 import RunningQuiz from './components/RunningQuiz'

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
 
 import type { RootScreenProps } from '../../@types/routes'
-import Band from '../../components/Band'
-import Button from '../../components/Button'
-import ButtonRow from '../../components/ButtonRow'
-import NotFound from '../../components/NotFound'
-import Page from '../../components/Page'
-import RepeatGuard from '../../components/RepeatGuard'
-import ScorePanel from '../../components/ScorePanel'
-import { placeName } from '../../components/names'
+import Button from '../../components/controls/Button'
+import ButtonRow from '../../components/controls/ButtonRow'
+import RepeatGuard from '../../components/controls/RepeatGuard'
+import Header from '../../components/page/Header'
+import Page from '../../components/page/Page'
 import { labels } from '../../constants/wording'
+import NotFound from '../../features/course/NotFound'
+import { placeName } from '../../features/course/names'
+import ScorePanel from '../../features/exercise/ScorePanel'
 import AnswerPanel from './components/AnswerPanel'
-import { useAttempt } from './services/useAttempt'
+import { useAttempt } from './hooks/useAttempt'
 
 const ResultScreen = ({ navigation, route: { params } }: RootScreenProps<'Result'>): ReactElement => {
   const attempt = useAttempt(params.attemptId)
@@ -21,7 +21,7 @@ const ResultScreen = ({ navigation, route: { params } }: RootScreenProps<'Result
   const hasMistakes = attempt.correct < attempt.total
   return (
     <Page
-      header={<Band title={labels.quiz.result} subtitle={placeName(attempt)} onBack={navigation.goBack} />}
+      header={<Header title={labels.quiz.result} subtitle={placeName(attempt)} onBack={navigation.goBack} />}
       footer={
         <RepeatGuard step='result'>
           <ButtonRow>

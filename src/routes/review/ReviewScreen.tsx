@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import NothingDue from './components/NothingDue'
 import SessionDeck from './components/SessionDeck'
-import { useSession } from './services/useSession'
+import { useSession } from './hooks/useSession'
 
 const ReviewScreen = (): ReactElement | null => {
   const { isInView, session, start, change, end } = useSession()

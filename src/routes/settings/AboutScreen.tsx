@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 
 import type { RootScreenProps } from '../../@types/routes'
-import Band from '../../components/Band'
-import Page from '../../components/Page'
-import { Panel } from '../../components/layout'
+import Header from '../../components/page/Header'
+import Page from '../../components/page/Page'
+import { Panel } from '../../components/page/layout'
 import { Body, Strong } from '../../components/text/Latin'
 import { labels } from '../../constants/wording'
 
 const AboutScreen = ({ navigation }: RootScreenProps<'About'>): ReactElement => (
-  <Page header={<Band title={labels.about.title} subtitle={labels.appName} onBack={navigation.goBack} />}>
+  <Page header={<Header title={labels.about.title} subtitle={labels.appName} onBack={navigation.goBack} />}>
     {labels.about.sections.map(({ heading, text }) => (
       <Panel key={heading}>
         <Strong role='heading'>{heading}</Strong>

@@ -3,12 +3,12 @@ import Chevron from 'lucide-static/icons/chevron-right.svg'
 import Bin from 'lucide-static/icons/trash-2.svg'
 import { type ReactElement, useCallback, useState } from 'react'
 
-import Band from '../../components/Band'
-import ConfirmDialog from '../../components/ConfirmDialog'
-import Icon from '../../components/Icon'
-import ListRow from '../../components/ListRow'
-import Page from '../../components/Page'
-import { Fill } from '../../components/layout'
+import ListRow from '../../components/controls/ListRow'
+import ConfirmDialog from '../../components/page/ConfirmDialog'
+import Header from '../../components/page/Header'
+import Page from '../../components/page/Page'
+import { Stretch } from '../../components/page/layout'
+import Icon from '../../components/text/Icon'
 import { Strong } from '../../components/text/Latin'
 import { labels } from '../../constants/wording'
 import { SWITCHES } from '../../models/settings'
@@ -30,20 +30,20 @@ const SettingsScreen = (): ReactElement => {
   }
 
   return (
-    <Page header={<Band title={labels.tabs.settings} />}>
+    <Page header={<Header title={labels.tabs.settings} />}>
       {SWITCHES.map(name => (
         <SwitchRow key={name} name={name} />
       ))}
       <ListRow onPress={() => navigation.navigate('About')}>
-        <Fill>
+        <Stretch>
           <Strong>{labels.settings.about}</Strong>
-        </Fill>
+        </Stretch>
         <Icon drawing={Chevron} color='textMuted' />
       </ListRow>
       <ListRow onPress={() => setIsConfirming(true)}>
-        <Fill>
+        <Stretch>
           <Strong $color='wrong'>{labels.settings.resetAll}</Strong>
-        </Fill>
+        </Stretch>
         <Icon drawing={Bin} color='wrong' />
       </ListRow>
       {isConfirming && (

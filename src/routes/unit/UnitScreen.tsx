@@ -2,13 +2,13 @@ import { useFocusEffect } from '@react-navigation/native'
 import { type ReactElement, useCallback } from 'react'
 
 import type { CourseScreenProps } from '../../@types/routes'
-import Band from '../../components/Band'
-import Button from '../../components/Button'
-import ButtonRow from '../../components/ButtonRow'
-import NotFound from '../../components/NotFound'
-import Page from '../../components/Page'
-import { placeName } from '../../components/names'
+import Button from '../../components/controls/Button'
+import ButtonRow from '../../components/controls/ButtonRow'
+import Header from '../../components/page/Header'
+import Page from '../../components/page/Page'
 import { labels } from '../../constants/wording'
+import NotFound from '../../features/course/NotFound'
+import { placeName } from '../../features/course/names'
 import { useScreenfulFirst } from '../../hooks/useScreenfulFirst'
 import { findUnit, unitKey } from '../../models/courseIndex'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
@@ -35,7 +35,7 @@ const UnitScreen = ({ navigation, route: { params } }: CourseScreenProps<'Unit'>
   return (
     <Page
       scrollKey={unitKey(unit)}
-      header={<Band title={unit.title} subtitle={placeName(unit)} onBack={navigation.goBack} />}
+      header={<Header title={unit.title} subtitle={placeName(unit)} onBack={navigation.goBack} />}
       footer={
         <>
           <Button label={labels.unit.flashcards} onPress={() => start('Flashcards')} />

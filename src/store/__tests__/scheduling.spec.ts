@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { type Deck, cardInView, createDeck, dealUnit, deckReducer } from '../../models/deck'
+import { type Deck, cardInView, createDeck, dealUnit, deckReducer } from '../../features/deck/rules/deck'
 import { dealReview, forecast, masteredPercent, mostOverdue } from '../../models/schedule'
 import { phrases, seededRandom, seededShuffle } from '../../testing/course'
 import { DAY, recordOf, savedRows } from '../../testing/learners'

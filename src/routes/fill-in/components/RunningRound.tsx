@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native'
 import shuffle from 'lodash/shuffle'
 import type { ReactElement } from 'react'
 
-import Band from '../../../components/Band'
-import Button from '../../../components/Button'
-import ButtonRow from '../../../components/ButtonRow'
-import Page from '../../../components/Page'
-import RepeatGuard from '../../../components/RepeatGuard'
-import ScorePanel from '../../../components/ScorePanel'
-import { placeName } from '../../../components/names'
+import Button from '../../../components/controls/Button'
+import ButtonRow from '../../../components/controls/ButtonRow'
+import RepeatGuard from '../../../components/controls/RepeatGuard'
+import Header from '../../../components/page/Header'
+import Page from '../../../components/page/Page'
 import { labels } from '../../../constants/wording'
-import { useExercise } from '../../../hooks/useExercise'
+import { placeName } from '../../../features/course/names'
+import ScorePanel from '../../../features/exercise/ScorePanel'
+import { useExercise } from '../../../features/exercise/useExercise'
 import type { CourseUnit } from '../../../models/courseIndex'
 import { useAppSelector } from '../../../store/hooks'
 import { selectCourse } from '../../../store/selectors'
-import { buildPuzzle, roundReducer, scoreOf, startRound } from '../services/round'
+import { buildPuzzle, roundReducer, scoreOf, startRound } from '../rules/round'
 import PuzzlePage from './PuzzlePage'
 
 const RunningRound = ({ unit, onPlayAgain }: { unit: CourseUnit; onPlayAgain: () => void }): ReactElement => {
@@ -32,7 +32,7 @@ const RunningRound = ({ unit, onPlayAgain }: { unit: CourseUnit; onPlayAgain: ()
   }
   return (
     <Page
-      header={<Band title={labels.fillIn.finished} subtitle={placeName(unit)} onBack={navigation.goBack} />}
+      header={<Header title={labels.fillIn.finished} subtitle={placeName(unit)} onBack={navigation.goBack} />}
       footer={
         <RepeatGuard step='score'>
           <ButtonRow>

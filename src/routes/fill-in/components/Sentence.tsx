@@ -2,12 +2,12 @@ import range from 'lodash/range'
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
-import { Stack } from '../../../components/layout'
+import { Stack } from '../../../components/page/layout'
 import { Hanzi } from '../../../components/text/Hanzi'
 import { SPACE } from '../../../constants/theme/spacings'
-import { fill, labels } from '../../../constants/wording'
+import { formatLabel, labels } from '../../../constants/wording'
 import { writtenWords } from '../../../models/words'
-import { type Puzzle, type Round, firstEmptySlot, isSlotRight, placedIn } from '../services/round'
+import { type Puzzle, type Round, firstEmptySlot, isSlotRight, placedIn } from '../rules/round'
 import Square from './Square'
 
 const Line = styled.View`
@@ -46,7 +46,7 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
           testID='slot'
           $fill={isChecked ? `${mark}Soft` : 'highlightSoft'}
           $line={isChecked ? mark : openLine}
-          aria-label={fill(character ? labels.fillIn.filledSlot : labels.fillIn.slot, {
+          aria-label={formatLabel(character ? labels.fillIn.filledSlot : labels.fillIn.slot, {
             number: slot + 1,
             character: character ?? '',
           })}

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native'
 
-import Touchable from '../../../components/Touchable'
+import Touchable from '../../../components/controls/Touchable'
 import type { ColorRole } from '../../../constants/theme/colors'
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
 

@@ -3,7 +3,7 @@ import styled from 'styled-components/native'
 
 import { Hanzi } from '../../../components/text/Hanzi'
 import { SIZE, SPACE } from '../../../constants/theme/spacings'
-import { fill, labels } from '../../../constants/wording'
+import { formatLabel, labels } from '../../../constants/wording'
 import Square from './Square'
 
 const Bank = styled.View`
@@ -31,7 +31,7 @@ const TileBank = ({ tiles, placed, onPlace }: TileBankProps): ReactElement => (
           testID='tile'
           $fill={isPlaced ? 'track' : 'card'}
           $line={isPlaced ? 'track' : 'learning'}
-          aria-label={isPlaced ? fill(labels.fillIn.placedTile, { character }) : undefined}
+          aria-label={isPlaced ? formatLabel(labels.fillIn.placedTile, { character }) : undefined}
           disabled={isPlaced}
           onPress={() => onPlace(tile)}
         >

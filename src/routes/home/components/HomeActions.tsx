@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import Button from '../../../components/Button'
-import ButtonRow from '../../../components/ButtonRow'
-import { placeName } from '../../../components/names'
-import { fill, labels } from '../../../constants/wording'
-import { useCourseNavigation } from '../../../hooks/useCourseNavigation'
+import Button from '../../../components/controls/Button'
+import ButtonRow from '../../../components/controls/ButtonRow'
+import { formatLabel, labels } from '../../../constants/wording'
+import { placeName } from '../../../features/course/names'
+import { useCourseNavigation } from '../../../features/course/useCourseNavigation'
 import { useAppSelector } from '../../../store/hooks'
 import { selectDueCount, selectLastUnit } from '../../../store/selectors'
 
@@ -23,7 +23,7 @@ const HomeActions = (): ReactElement => {
         testID='review-due'
         look={dueCount > 0 ? 'primary' : 'outline'}
         label={labels.home.reviewDue}
-        detail={fill(labels.common.phrases, { count: dueCount })}
+        detail={formatLabel(labels.common.phrases, { count: dueCount })}
         onPress={() => navigation.navigate('Tabs', { screen: 'Review' })}
       />
       <Button

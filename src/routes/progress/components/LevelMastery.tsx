@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 
-import Bar from '../../../components/Bar'
-import { Spread, Stack } from '../../../components/layout'
-import { describeMastery } from '../../../components/names'
+import ProgressBar from '../../../components/charts/ProgressBar'
+import { Spread, Stack } from '../../../components/page/layout'
 import { Caption, Strong } from '../../../components/text/Latin'
-import { fill, labels } from '../../../constants/wording'
-import { useMastery } from '../../../hooks/useMastery'
+import { formatLabel, labels } from '../../../constants/wording'
+import { describeMastery } from '../../../features/course/names'
+import { useMastery } from '../../../features/course/useMastery'
 import type { CourseLevel } from '../../../models/courseIndex'
 
 const LevelMastery = ({ level: { level, units, phrases } }: { level: CourseLevel }): ReactElement => {
@@ -13,10 +13,10 @@ const LevelMastery = ({ level: { level, units, phrases } }: { level: CourseLevel
   return (
     <Stack accessible $gap='xxs' testID={`mastery-${level}`}>
       <Spread>
-        <Strong>{fill(labels.common.level, { level })}</Strong>
+        <Strong>{formatLabel(labels.common.level, { level })}</Strong>
         <Caption>{describeMastery(mastery, phrases.length)}</Caption>
       </Spread>
-      <Bar done={mastery.mastered} underway={mastery.learning} total={phrases.length} />
+      <ProgressBar done={mastery.mastered} underway={mastery.learning} total={phrases.length} />
     </Stack>
   )
 }

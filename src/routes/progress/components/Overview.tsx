@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 
-import BarChart from '../../../components/BarChart'
-import { Panel, Stack } from '../../../components/layout'
-import { placeName } from '../../../components/names'
+import BarChart from '../../../components/charts/BarChart'
+import { Panel, Stack } from '../../../components/page/layout'
 import { SectionTitle, Strong } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
+import { placeName } from '../../../features/course/names'
 import type { PackedAttempt } from '../../../models/packedAttempt'
 import { scorePercent } from '../../../models/quiz'
 import { useAppSelector } from '../../../store/hooks'

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 
-import Verdict from '../../../components/Verdict'
-import { Panel, Spread, Stack } from '../../../components/layout'
+import { Panel, Spread, Stack } from '../../../components/page/layout'
 import { Hanzi } from '../../../components/text/Hanzi'
 import { Caption, Lead } from '../../../components/text/Latin'
-import { fill, labels } from '../../../constants/wording'
+import { formatLabel, labels } from '../../../constants/wording'
+import Verdict from '../../../features/exercise/Verdict'
 import { type QuizAnswer, isRight } from '../../../models/quiz'
 import { useAppSelector } from '../../../store/hooks'
 import { selectCourse } from '../../../store/selectors'
@@ -29,7 +29,7 @@ const AnswerPanel = ({ answer, number }: { answer: QuizAnswer; number: number })
   return (
     <Panel testID='answer'>
       <Spread style={{ alignItems: 'center' }}>
-        <Caption>{fill(labels.quiz.question, { number, task: labels.quiz.tasks[type] })}</Caption>
+        <Caption>{formatLabel(labels.quiz.question, { number, task: labels.quiz.tasks[type] })}</Caption>
         <Verdict right={isRight(answer)} />
       </Spread>
       {type === 'meaning' && <Hanzi>{asked?.hanzi}</Hanzi>}

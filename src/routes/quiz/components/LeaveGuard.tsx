@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 
-import ConfirmDialog from '../../../components/ConfirmDialog'
+import ConfirmDialog from '../../../components/page/ConfirmDialog'
 import { labels } from '../../../constants/wording'
 
 /** While mounted, asks before the screen is left by any route. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
-import ListRow from '../../../components/ListRow'
-import { VerdictIcon } from '../../../components/Verdict'
-import { Fill } from '../../../components/layout'
+import ListRow from '../../../components/controls/ListRow'
+import { Stretch } from '../../../components/page/layout'
 import { labels } from '../../../constants/wording'
+import { VerdictIcon } from '../../../features/exercise/Verdict'
 import type { Phrase } from '../../../models/course'
 import { OPTION_FIELD, type QuestionType } from '../../../models/quiz'
 import OptionText from './OptionText'
@@ -32,9 +32,9 @@ const Option = ({ phrase, type, mark, disabled, onPress }: OptionProps): ReactEl
     disabled={disabled}
     onPress={onPress}
   >
-    <Fill>
+    <Stretch>
       <OptionText phrase={phrase} type={type} color={mark} />
-    </Fill>
+    </Stretch>
     {mark && <VerdictIcon right={mark === 'right'} />}
   </Choice>
 )

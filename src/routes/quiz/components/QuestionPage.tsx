@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import ExercisePage from '../../../components/ExercisePage'
-import HeroPhrase from '../../../components/HeroPhrase'
-import PlayButton from '../../../components/PlayButton'
-import TaskPanel from '../../../components/TaskPanel'
 import { Lead } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
-import { usePhraseSound } from '../../../hooks/usePhraseSound'
+import ExercisePage from '../../../features/exercise/ExercisePage'
+import TaskPanel from '../../../features/exercise/TaskPanel'
+import PhraseText from '../../../features/phrase/PhraseText'
+import PlayButton from '../../../features/phrase/PlayButton'
+import { usePhraseSound } from '../../../features/phrase/usePhraseSound'
 import { type QuizAnswer, isRight } from '../../../models/quiz'
-import type { Question } from '../services/quiz'
+import type { Question } from '../rules/quiz'
 import Option, { type Mark } from './Option'
 
 type QuestionPageProps = {
@@ -39,7 +39,7 @@ const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPa
     >
       <TaskPanel task={labels.quiz.tasks[type]}>
         {type === 'audio' && <PlayButton onPress={play} />}
-        {type === 'meaning' && <HeroPhrase testID='prompt' phrase={phrase} />}
+        {type === 'meaning' && <PhraseText testID='prompt' phrase={phrase} />}
         {type === 'pinyin' && (
           <Lead testID='prompt' $centered>
             {phrase.english}

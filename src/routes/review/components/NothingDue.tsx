@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 
-import Band from '../../../components/Band'
-import Button from '../../../components/Button'
-import Page from '../../../components/Page'
-import { describeTime } from '../../../components/dates'
-import { Panel } from '../../../components/layout'
-import { placeName } from '../../../components/names'
+import Button from '../../../components/controls/Button'
+import Header from '../../../components/page/Header'
+import Page from '../../../components/page/Page'
+import { Panel } from '../../../components/page/layout'
 import { Body, Heading, Strong } from '../../../components/text/Latin'
-import { fill, labels } from '../../../constants/wording'
-import { useCourseNavigation } from '../../../hooks/useCourseNavigation'
+import { formatLabel, labels } from '../../../constants/wording'
+import { describeTime } from '../../../features/course/dates'
+import { placeName } from '../../../features/course/names'
+import { useCourseNavigation } from '../../../features/course/useCourseNavigation'
 import { nextDueTime, weakPhrases } from '../../../models/schedule'
 import { useAppSelector } from '../../../store/hooks'
 import { selectLaterTodayCount, selectNextUnit, selectSchedules } from '../../../store/selectors'
-import type { SessionKind } from '../services/session'
+import type { SessionKind } from '../rules/session'
 import ReviewCharts from './ReviewCharts'
 
 const NothingDue = ({ onStart }: { onStart: (kind: SessionKind) => void }): ReactElement => {
@@ -26,7 +26,7 @@ const NothingDue = ({ onStart }: { onStart: (kind: SessionKind) => void }): Reac
 
   return (
     <Page
-      header={<Band title={labels.tabs.review} />}
+      header={<Header title={labels.tabs.review} />}
       footer={
         nextUnit && (
           <Button
@@ -43,11 +43,11 @@ const NothingDue = ({ onStart }: { onStart: (kind: SessionKind) => void }): Reac
         <Body $color='textMuted' $centered>
           {nextDue === undefined
             ? labels.review.firstHint
-            : fill(labels.review.nextDue, { when: describeTime(nextDue, now) })}
+            : formatLabel(labels.review.nextDue, { when: describeTime(nextDue, now) })}
         </Body>
         {laterToday > 0 && (
           <>
-            <Strong $centered>{fill(labels.review.laterToday, { count: laterToday })}</Strong>
+            <Strong $centered>{formatLabel(labels.review.laterToday, { count: laterToday })}</Strong>
             <Button label={labels.review.studyNow} onPress={() => onStart('laterToday')} />
           </>
         )}
@@ -55,7 +55,7 @@ const NothingDue = ({ onStart }: { onStart: (kind: SessionKind) => void }): Reac
           <Button
             look='outline'
             label={labels.review.weak}
-            detail={fill(labels.summary.lookAgainDetail, { count: weakCount })}
+            detail={formatLabel(labels.summary.lookAgainDetail, { count: weakCount })}
             onPress={() => onStart('weak')}
           />
         )}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 
-import StudyDeck from '../../../components/deck/StudyDeck'
-import type { NextStep } from '../../../components/deck/Summary'
-import { fill, labels } from '../../../constants/wording'
-import { useCourseNavigation } from '../../../hooks/useCourseNavigation'
+import { formatLabel, labels } from '../../../constants/wording'
+import { useCourseNavigation } from '../../../features/course/useCourseNavigation'
+import StudyDeck from '../../../features/deck/StudyDeck'
+import type { NextStep } from '../../../features/deck/Summary'
+import { type Study, isAtSummary } from '../../../features/deck/rules/study'
 import { REVIEW_SIZE } from '../../../models/schedule'
-import { type Study, isAtSummary } from '../../../models/study'
 import { useAppSelector } from '../../../store/hooks'
 import { selectDueCount, selectLaterTodayCount } from '../../../store/selectors'
-import { type Session, type SessionKind } from '../services/session'
+import { type Session, type SessionKind } from '../rules/session'
 
 type SessionDeckProps = {
   session: Session
@@ -24,11 +24,11 @@ const SessionDeck = ({ session, onChange, onEnd, onStart }: SessionDeckProps): R
   const laterToday = useAppSelector(state => (atSummary ? selectLaterTodayCount(state) : 0))
 
   const nextStep = (): NextStep | undefined => {
-    const later = laterToday > 0 ? fill(labels.review.laterToday, { count: laterToday }) : undefined
+    const later = laterToday > 0 ? formatLabel(labels.review.laterToday, { count: laterToday }) : undefined
     if (due > 0) {
       return {
-        reason: [fill(labels.review.left, { count: due }), later].filter(Boolean).join('\n'),
-        label: fill(labels.review.nextBatch, { count: Math.min(due, REVIEW_SIZE) }),
+        reason: [formatLabel(labels.review.left, { count: due }), later].filter(Boolean).join('\n'),
+        label: formatLabel(labels.review.nextBatch, { count: Math.min(due, REVIEW_SIZE) }),
         onPress: () => onStart('due'),
       }
     }

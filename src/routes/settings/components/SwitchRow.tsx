@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
-import ListRow from '../../../components/ListRow'
-import { Fill } from '../../../components/layout'
+import ListRow from '../../../components/controls/ListRow'
+import { Stretch } from '../../../components/page/layout'
 import { Caption, Strong } from '../../../components/text/Latin'
 import { color } from '../../../constants/theme'
 import { RADIUS, SIZE } from '../../../constants/theme/spacings'
@@ -33,10 +33,10 @@ const SwitchRow = ({ name }: { name: SwitchName }): ReactElement => {
   const wording = labels.settings.switches[name]
   return (
     <ListRow role='switch' aria-checked={on} onPress={() => dispatch(switchSet({ name, on: !on }))}>
-      <Fill $gap='none'>
+      <Stretch $gap='none'>
         <Strong>{wording.name}</Strong>
         <Caption>{wording.detail}</Caption>
-      </Fill>
+      </Stretch>
       <Track $on={on}>
         <Knob />
       </Track>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 
-import BoxDot from '../../../components/BoxDot'
-import ListRow from '../../../components/ListRow'
-import PhraseLines from '../../../components/PhraseLines'
-import { Fill } from '../../../components/layout'
+import ListRow from '../../../components/controls/ListRow'
+import { Stretch } from '../../../components/page/layout'
+import BoxDot from '../../../features/phrase/BoxDot'
+import PhraseLines from '../../../features/phrase/PhraseLines'
 import type { Phrase } from '../../../models/course'
 import { useAppSelector } from '../../../store/hooks'
 import { selectRecord } from '../../../store/selectors'
@@ -12,9 +12,9 @@ const PhraseRow = ({ phrase, onPress }: { phrase: Phrase; onPress: () => void })
   const box = useAppSelector(state => selectRecord(state, phrase.id)?.box ?? 0)
   return (
     <ListRow onPress={onPress}>
-      <Fill $gap='none'>
+      <Stretch $gap='none'>
         <PhraseLines phrase={phrase} />
-      </Fill>
+      </Stretch>
       <BoxDot box={box} />
     </ListRow>
   )

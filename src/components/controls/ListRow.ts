@@ -1,0 +1,16 @@
+import styled from 'styled-components/native'
+
+import { SIZE, SPACE } from '../../constants/theme/spacings'
+import { surface } from '../page/layout'
+import Touchable from './Touchable'
+
+const ListRow = styled(Touchable)`
+  ${surface}
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACE.sm}px;
+  min-height: ${SIZE.bar}px;
+  padding: ${SPACE.sm}px ${SPACE.md}px;
+`
+
+export default ListRow
