@@ -3,11 +3,18 @@ import type { StackScreenProps } from '@react-navigation/stack'
 
 import type { UnitRef } from '../models/course'
 
-export type CourseRoutes = {
+/** In both stacks, so that they open over a card as well as inside the Home tab. */
+export type LookupRoutes = {
+  Phrase: { id: string }
+  Word: { id: string }
+  Pattern: { id: string }
+}
+
+export type CourseRoutes = LookupRoutes & {
   Home: undefined
   Level: { level: number }
   Unit: UnitRef
-  Phrase: { id: string }
+  Find: undefined
 }
 
 export type TabRoutes = {
@@ -17,17 +24,23 @@ export type TabRoutes = {
   Settings: undefined
 }
 
-export type RootRoutes = {
+export type RootRoutes = LookupRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  Today: undefined
+  Learn: UnitRef
   Flashcards: UnitRef
+  Weak: undefined
   FillIn: UnitRef
   Quiz: { level: number; unit?: number }
   Result: { attemptId: string }
   Mistakes: { attemptId: string }
   About: undefined
+  Tones: undefined
 }
 
 export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>
+
+export type LookupScreenProps<Name extends keyof LookupRoutes> = StackScreenProps<LookupRoutes, Name>
 
 export type CourseScreenProps<Name extends keyof CourseRoutes> = CompositeScreenProps<
   StackScreenProps<CourseRoutes, Name>,

@@ -1,28 +1,46 @@
-import { type ReactNode, useState } from 'react'
+import uniq from 'lodash/uniq'
+import type { ReactNode } from 'react'
 
 import Button from '../components/controls/Button'
-import ConfirmDialog from '../components/page/ConfirmDialog'
 import Notice from '../components/page/Notice'
 import { Strong } from '../components/text/Latin'
-import { labels } from '../constants/wording'
+import { formatLabel, labels } from '../constants/wording'
 import { restartApp } from '../services/restart'
 import { useAppDispatch, useAppSelector } from '../store/hooks'
-import { progressReset } from '../store/reset'
+import type { Damage } from '../store/persistence/readRows'
+import { keepWhatWasRead } from '../store/replace'
+import EraseButton from './EraseButton'
 
-/** Shows its children only once the saved progress has been read, or knowingly erased. */
+const describeDamage = ({ part, name = '' }: Damage): string => {
+  const [level = '', unit = ''] = name.split('-')
+  return formatLabel(labels.notices.damage[part], { level, unit })
+}
+
+/** Shows its children only once the saved progress has been read, and the learner has seen what could not be. */
 const StorageGate = ({ onReadAgain, children }: { onReadAgain: () => void; children: ReactNode }): ReactNode => {
   const status = useAppSelector(state => state.storageStatus)
   const dispatch = useAppDispatch()
-  const [isConfirming, setIsConfirming] = useState(false)
   const { notices } = labels
 
-  switch (status) {
+  switch (status.phase) {
     case 'reading':
       return null
     case 'ready':
       return children
     case 'waiting':
       return <Notice message={notices.otherTab} />
+    case 'damaged': {
+      const damage = status.damage.filter(({ part }) => !(status.mayBeReset && part === 'head'))
+      return (
+        <Notice
+          message={status.mayBeReset ? notices.mayBeReset : notices.damaged}
+          details={uniq(damage.map(describeDamage))}
+        >
+          <Button label={notices.carryOn} onPress={() => dispatch(keepWhatWasRead())} />
+          {status.mayBeReset && <EraseButton />}
+        </Notice>
+      )
+    }
     case 'unreadable':
       return (
         <Notice message={notices.unreadable}>
@@ -31,16 +49,7 @@ const StorageGate = ({ onReadAgain, children }: { onReadAgain: () => void; child
           ) : (
             <Strong $centered>{notices.restartByHand}</Strong>
           )}
-          <Button look='plain' label={notices.erase} onPress={() => setIsConfirming(true)} />
-          {isConfirming && (
-            <ConfirmDialog
-              title={notices.eraseTitle}
-              text={notices.eraseText}
-              confirmLabel={notices.eraseConfirm}
-              onConfirm={() => dispatch(progressReset())}
-              onCancel={() => setIsConfirming(false)}
-            />
-          )}
+          <EraseButton />
         </Notice>
       )
   }

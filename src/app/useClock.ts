@@ -1,15 +1,15 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 
-import { nextDueTime } from '../models/schedule'
+import { endOfStudyDay } from '../models/studyDay'
 import { clockRead } from '../store/clock'
 import { useAppStore } from '../store/hooks'
-import { selectSchedules } from '../store/selectors'
+import { selectNextDueTime } from '../store/schedule'
 
-// Also catches midnight and a changed clock. No answer makes a phrase due sooner than this.
+// Also catches a changed clock. No answer makes a phrase due sooner than this.
 const LONGEST_WAIT_MS = 60_000
 
-/** Keeps the store's clock true: on foreground, and at the moment the next phrase falls due. */
+/** Keeps the store's clock true: on foreground, when the day turns, and at the moment the next phrase falls due. */
 export const useClock = (): void => {
   const store = useAppStore()
 
@@ -17,9 +17,9 @@ export const useClock = (): void => {
     let timer: ReturnType<typeof setTimeout> | undefined
     const tick = (): void => {
       const { payload: now } = store.dispatch(clockRead())
-      const nextDue = nextDueTime(selectSchedules(store.getState()), now) ?? Infinity
+      const next = Math.min(selectNextDueTime(store.getState()) ?? Infinity, endOfStudyDay(now) + 1)
       clearTimeout(timer)
-      timer = setTimeout(tick, Math.min(nextDue - now, LONGEST_WAIT_MS))
+      timer = setTimeout(tick, Math.min(next - now, LONGEST_WAIT_MS))
     }
     tick()
     const foreground = AppState.addEventListener('change', tick)

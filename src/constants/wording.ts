@@ -8,3 +8,6 @@ export const formatLabel = (label: string, values: Record<string, string | numbe
     const form = values[name] === 1 ? one : other
     return form ?? String(values[name])
   })
+
+/** "3/20 mastered · 12 learning", from the parts that apply. */
+export const joinLabels = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ')

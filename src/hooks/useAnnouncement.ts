@@ -1,11 +1,12 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
+
+import { announce } from '../services/announce'
 
 /** Has a phone's screen reader say the text whenever it changes. A browser uses live regions instead. */
 export const useAnnouncement = (text: string | undefined): void => {
   useEffect(() => {
     if (text !== undefined) {
-      AccessibilityInfo.announceForAccessibility(text)
+      announce(text)
     }
   }, [text])
 }

@@ -1,4 +1,7 @@
 import dayjs from 'dayjs'
+import * as v from 'valibot'
+
+import { count, isoTime } from './fields'
 
 /* eslint-disable no-magic-numbers */
 export const BOXES = [0, 1, 2, 3, 4, 5] as const
@@ -10,15 +13,17 @@ const HOURS_A_DAY = 24
 
 export type Box = (typeof BOXES)[number]
 
-export type PhraseProgress = {
-  phraseId: string
-  box: Box
-  dueAt: string | null
-  seenCount: number
-  correctCount: number
-  wrongCount: number
-  lastSeenAt: string | null
-}
+export const recordSchema = v.object({
+  phraseId: v.string(),
+  box: v.picklist(BOXES),
+  dueAt: v.nullable(isoTime),
+  seenCount: count,
+  correctCount: count,
+  wrongCount: count,
+  lastSeenAt: v.nullable(isoTime),
+})
+
+export type PhraseProgress = v.InferOutput<typeof recordSchema>
 
 export type Answer = { phraseId: string; correct: boolean; at: string }
 

@@ -1,4 +1,13 @@
-import { type DictEntry, LEVELS, type Pack, type Phrase, type Unit, type UnitRef, unitOfOrder } from './course'
+import {
+  type DictEntry,
+  LEVELS,
+  type Pack,
+  type Pattern,
+  type Phrase,
+  type Unit,
+  type UnitRef,
+  unitOfOrder,
+} from './course'
 
 export type CourseUnit = Unit & { phrases: Phrase[] }
 
@@ -8,6 +17,7 @@ export type Course = {
   levels: CourseLevel[]
   units: CourseUnit[]
   phrasesById: Map<string, Phrase>
+  patternsById: Map<string, Pattern>
   dictionary: DictEntry[]
 }
 
@@ -35,7 +45,8 @@ export const indexCourse = (pack: Pack): Course => {
     unit.phrases.push(phrase)
     phrasesById.set(phrase.id, phrase)
   })
-  return { levels, units, phrasesById, dictionary: pack.dictionary }
+  const patternsById = new Map(pack.patterns.map(pattern => [pattern.id, pattern]))
+  return { levels, units, phrasesById, patternsById, dictionary: pack.dictionary }
 }
 
 export const findLevel = (course: Course, level: number): CourseLevel | undefined => course.levels[level - 1]
@@ -43,5 +54,5 @@ export const findLevel = (course: Course, level: number): CourseLevel | undefine
 export const findUnit = (course: Course, { level, unit }: UnitRef): CourseUnit | undefined =>
   findLevel(course, level)?.units[unit - 1]
 
-export const unitAfter = (course: Course, unit: CourseUnit): CourseUnit | undefined =>
-  course.units[course.units.indexOf(unit) + 1]
+export const patternsOf = (course: Course, phrase: Phrase): Pattern[] =>
+  (phrase.patterns ?? []).flatMap(id => course.patternsById.get(id) ?? [])

@@ -8,6 +8,7 @@ const list = v.custom<unknown[]>(Array.isArray)
 // Every field is checked when the pack is built; doing it again here would slow each start.
 const packSchema = v.object({
   units: list,
+  patterns: list,
   dictionary: list,
   phrases: v.pipe(
     list,

@@ -1,11 +1,27 @@
+import * as v from 'valibot'
+
 import { phraseIdOf } from './course'
-import { QUESTION_TYPES, type QuizAnswer, type QuizAttempt } from './quiz'
+import { isCount } from './fields'
+import { OPTION_COUNT, QUESTION_TYPES, type QuizAnswer, type QuizAttempt, attemptSchema } from './quiz'
 
 /** Type, chosen index, correct index, then the four options: h3-0142 is 30142. */
-export type PackedAnswer = [type: number, chosenIndex: number, correctIndex: number, ...options: number[]]
+type PackedAnswer = [type: number, chosenIndex: number, correctIndex: number, ...options: number[]]
+
+const isPackedAnswer = (value: unknown): boolean =>
+  Array.isArray(value) &&
+  value.length === 3 + OPTION_COUNT &&
+  value.every(isCount) &&
+  value[0] < QUESTION_TYPES.length &&
+  value[1] < OPTION_COUNT &&
+  value[2] < OPTION_COUNT
+
+export const packedAttemptSchema = v.object({
+  ...attemptSchema.entries,
+  answers: v.custom<PackedAnswer[]>(answers => Array.isArray(answers) && answers.every(isPackedAnswer)),
+})
 
 /** Attempts stay packed in memory too, so that years of them cost little at start-up. */
-export type PackedAttempt = Omit<QuizAttempt, 'answers'> & { answers: PackedAnswer[] }
+export type PackedAttempt = v.InferOutput<typeof packedAttemptSchema>
 
 const LEVEL_PLACE = 10_000
 

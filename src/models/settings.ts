@@ -1,9 +1,25 @@
-import type { UnitRef } from './course'
+import * as v from 'valibot'
 
-export const SWITCHES = ['autoplayAudio', 'pinyinHint', 'haptics'] as const
+import { count, isoTime } from './fields'
 
-export type SwitchName = (typeof SWITCHES)[number]
+const unit = v.optional(v.nullable(v.object({ level: count, unit: count })), null)
 
-export type Settings = Record<SwitchName, boolean> & { lastUnit: UnitRef | null }
+/** Every setting has a default, so that what an older version saved still opens. */
+export const settingsSchema = v.object({
+  autoplayAudio: v.optional(v.boolean(), true),
+  pinyinHint: v.optional(v.boolean(), true),
+  haptics: v.optional(v.boolean(), true),
+  /** A card's front holds only its sound. */
+  listenFirst: v.optional(v.boolean(), false),
+  /** The unit last opened, where Continue leads. */
+  lastUnit: unit,
+  /** Where Today takes new phrases from. */
+  currentUnit: unit,
+  lastBackupAt: v.optional(v.nullable(isoTime), null),
+})
 
-export const DEFAULT_SETTINGS: Settings = { autoplayAudio: true, pinyinHint: true, haptics: true, lastUnit: null }
+export type Settings = v.InferOutput<typeof settingsSchema>
+
+export type SwitchName = { [Name in keyof Settings]: Settings[Name] extends boolean ? Name : never }[keyof Settings]
+
+export const DEFAULT_SETTINGS: Settings = v.getDefaults(settingsSchema)

@@ -2,6 +2,9 @@ import { createStackNavigator } from '@react-navigation/stack'
 import type { ReactElement } from 'react'
 
 import type { CourseRoutes } from '../@types/routes'
+import FindScreen from '../routes/find/FindScreen'
+import PatternScreen from '../routes/find/PatternScreen'
+import WordScreen from '../routes/find/WordScreen'
 import HomeScreen from '../routes/home/HomeScreen'
 import LevelScreen from '../routes/level/LevelScreen'
 import PhraseScreen from '../routes/phrase/PhraseScreen'
@@ -16,7 +19,10 @@ const CourseStack = (): ReactElement => (
     <Stack.Screen name='Home' component={HomeScreen} />
     <Stack.Screen name='Level' component={LevelScreen} />
     <Stack.Screen name='Unit' component={UnitScreen} />
+    <Stack.Screen name='Find' component={FindScreen} />
     <Stack.Screen name='Phrase' component={PhraseScreen} />
+    <Stack.Screen name='Word' component={WordScreen} />
+    <Stack.Screen name='Pattern' component={PatternScreen} />
   </Stack.Navigator>
 )
 

@@ -8,13 +8,15 @@ import styled from 'styled-components/native'
 
 import type { TabRoutes } from '../@types/routes'
 import Touchable from '../components/controls/Touchable'
+import { tabBarHeight } from '../components/page/frame'
 import Icon, { type Drawing } from '../components/text/Icon'
 import { Fine } from '../components/text/Latin'
 import { color } from '../constants/theme'
 import { RADIUS, SIZE, SPACE } from '../constants/theme/spacings'
 import { formatLabel, labels } from '../constants/wording'
+import { useIsSideways } from '../hooks/useIsSideways'
 import { useAppSelector } from '../store/hooks'
-import { selectDueCount } from '../store/selectors'
+import { selectDueCount } from '../store/schedule'
 
 const TABS: Record<keyof TabRoutes, { label: string; drawing: Drawing }> = {
   Course: { label: labels.tabs.home, drawing: House },
@@ -26,9 +28,12 @@ const TABS: Record<keyof TabRoutes, { label: string; drawing: Drawing }> = {
 // VoiceOver has no tab role.
 const ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
-const Target = styled(Touchable)`
+const MOST_ON_BADGE = 99
+
+const Target = styled(Touchable)<{ $sideways: boolean }>`
   flex: 1;
-  min-height: ${SIZE.bar + SPACE.xxs}px;
+  flex-direction: ${({ $sideways }) => ($sideways ? 'row' : 'column')};
+  min-height: ${({ $sideways }) => tabBarHeight($sideways)}px;
   align-items: center;
   justify-content: center;
   gap: 2px;
@@ -42,8 +47,8 @@ const Pill = styled.View<{ $selected: boolean }>`
 
 const Badge = styled.View`
   position: absolute;
-  top: 2px;
-  left: 54%;
+  top: -4px;
+  left: ${SPACE.md + SIZE.badge}px;
   min-width: ${SIZE.badge}px;
   padding: 1px ${SPACE.xxs}px;
   border-radius: ${RADIUS.pill}px;
@@ -58,6 +63,7 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
   const tint = selected ? 'onBand' : 'onBandMuted'
   return (
     <Target
+      $sideways={useIsSideways()}
       role={ROLE}
       aria-selected={selected}
       aria-label={count > 0 ? formatLabel(labels.tabs.reviewDue, { count }) : label}
@@ -66,15 +72,15 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
     >
       <Pill $selected={selected}>
         <Icon drawing={drawing} color={tint} />
+        {count > 0 && (
+          <Badge>
+            <Fine $color='onAccent' $centered>
+              {count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : count}
+            </Fine>
+          </Badge>
+        )}
       </Pill>
       <Fine $color={tint}>{label}</Fine>
-      {count > 0 && (
-        <Badge>
-          <Fine $color='onAccent' $centered>
-            {count}
-          </Fine>
-        </Badge>
-      )}
     </Target>
   )
 }

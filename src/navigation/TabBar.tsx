@@ -1,10 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import type { TabRoutes } from '../@types/routes'
-import RepeatGuard from '../components/controls/RepeatGuard'
 import { Column } from '../components/page/layout'
 import { color } from '../constants/theme'
 import Tab from './Tab'
@@ -20,18 +18,16 @@ const Tabs = styled(Column)`
 // The library's own bar takes its badge from the navigator's options, so each answer would redraw the navigator.
 const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => (
   <Strip style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
-    <RepeatGuard startsOpen step={String(useIsFocused())}>
-      <Tabs role='tablist'>
-        {state.routes.map(({ key, name }, index) => (
-          <Tab
-            key={key}
-            name={name as keyof TabRoutes}
-            selected={index === state.index}
-            onPress={() => navigation.navigate(name, name === 'Course' ? { screen: 'Home', pop: true } : undefined)}
-          />
-        ))}
-      </Tabs>
-    </RepeatGuard>
+    <Tabs role='tablist'>
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          selected={index === state.index}
+          onPress={() => navigation.navigate(name, name === 'Course' ? { screen: 'Home', pop: true } : undefined)}
+        />
+      ))}
+    </Tabs>
   </Strip>
 )
 

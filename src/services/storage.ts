@@ -1,10 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
-export type KeyValueStorage = {
-  getAllKeys: () => Promise<readonly string[]>
-  getItem: (key: string) => Promise<string | null>
-  setItem: (key: string, value: string) => Promise<void>
-  removeItem: (key: string) => Promise<void>
-}
+import type { DeviceStorage } from './keyValueStorage'
 
-export const deviceStorage: KeyValueStorage = AsyncStorage
+export const deviceStorage: DeviceStorage = AsyncStorage

@@ -1,6 +1,6 @@
 import { createAction, createReducer } from '@reduxjs/toolkit'
 
-import { phraseAnswered } from './progress'
+import { phraseAnswered } from './answers'
 
 export const clockRead = createAction('clock/read', () => ({ payload: Date.now() }))
 

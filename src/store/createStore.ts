@@ -1,39 +1,76 @@
-import { type EnhancedStore, Tuple, combineReducers, configureStore } from '@reduxjs/toolkit'
-import { type PersistConfig, persistReducer, persistStore } from 'redux-persist'
+import { type EnhancedStore, type Reducer, combineReducers, configureStore } from '@reduxjs/toolkit'
+import { FLUSH, PERSIST, type PersistConfig, REHYDRATE, persistReducer, persistStore } from 'redux-persist'
+import { v4 as uuid } from 'uuid'
 
 import type { Course } from '../models/courseIndex'
+import { withDayLog } from '../models/upgrade'
+import type { DeviceStorage } from '../services/keyValueStorage'
 import { becomeSoleWriter } from '../services/soleWriter'
-import type { KeyValueStorage } from '../services/storage'
 import { clockReducer } from './clock'
+import { daysReducer } from './days'
 import { attemptsReducer, roundsReducer } from './history'
-import { FORMAT, SAVED_SLICES, type SavedState } from './persistence/format'
-import { createRowStorage } from './persistence/rowStorage'
+import { FORMAT, NOTHING_SAVED, SAVED_SLICES, type SavedState } from './persistence/format'
+import { readStorage } from './persistence/readStorage'
+import { createRowWriter } from './persistence/rowWriter'
 import { progressReducer } from './progress'
-import { generationReducer } from './reset'
+import { dataReplaced } from './replace'
 import { settingsReducer } from './settings'
-import { type StorageStatus, otherTabFound, storageStatusReducer } from './storageStatus'
-import { type Toast, toastReducer, toastShown } from './toast'
+import type { AppDispatch, RootState } from './state'
+import { damageFound, otherTabFound, storageStatusReducer } from './storageStatus'
+import { toastReducer, toastShown } from './toast'
 
-export type RootState = SavedState & {
-  course: Course
-  clock: number
-  toast: Toast | null
-  storageStatus: StorageStatus
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch; retrySaving: () => void }
+
+// The development checks pass over the course, which is large and never changes.
+const CHECKS = { ignoredPaths: ['course'], warnAfter: Infinity }
+
+const rootReducer = (course: Course): Reducer<RootState> => {
+  const slices = combineReducers({
+    generation: (generation: string = NOTHING_SAVED.generation) => generation,
+    setAside: (rows: SavedState['setAside'] = NOTHING_SAVED.setAside) => rows,
+    settings: settingsReducer,
+    progress: progressReducer,
+    days: daysReducer,
+    attempts: attemptsReducer,
+    rounds: roundsReducer,
+    course: () => course,
+    clock: clockReducer,
+    toast: toastReducer,
+    storageStatus: storageStatusReducer,
+  })
+  return (state, action) => {
+    const next = slices(state, action)
+    return dataReplaced.match(action) ? { ...next, ...action.payload } : next
+  }
 }
 
-export type AppStore = EnhancedStore<RootState>
+export const createStore = (course: Course, storage: DeviceStorage): AppStore => {
+  const writer = createRowWriter(storage)
+  let store: Omit<AppStore, 'retrySaving'>
 
-export const createStore = (course: Course, storage: KeyValueStorage): AppStore => {
-  const rows = createRowStorage(storage)
-  let store: AppStore
+  const read = async (): Promise<SavedState> => {
+    await becomeSoleWriter(() => store.dispatch(otherTabFound()))
+    const { data, generation = NOTHING_SAVED.generation, damage, mayBeReset, hasToMove } = await readStorage(storage)
+    const upgraded = withDayLog(data, course, Date.now())
+    if (damage.length > 0) {
+      // Nothing is written until the learner has seen this and carries on.
+      store.dispatch(damageFound({ damage, mayBeReset }))
+      return { ...upgraded, generation: NOTHING_SAVED.generation }
+    }
+    if (hasToMove) {
+      return { ...upgraded, generation: uuid() }
+    }
+    writer.startFrom({ ...data, generation })
+    return { ...upgraded, generation }
+  }
 
   const persistence: PersistConfig<RootState> & { deserialize: boolean } = {
     key: 'root',
     version: FORMAT,
-    whitelist: [...SAVED_SLICES],
+    whitelist: SAVED_SLICES,
     storage: {
-      getItem: () => becomeSoleWriter(() => store.dispatch(otherTabFound())).then(rows.read),
-      setItem: (_key: string, state: SavedState) => rows.write(state),
+      getItem: read,
+      setItem: (_key: string, state: SavedState) => writer.write(state),
       removeItem: () => Promise.reject(new Error('Reset is an action, never a purge')),
     },
     serialize: false,
@@ -44,22 +81,12 @@ export const createStore = (course: Course, storage: KeyValueStorage): AppStore 
   }
 
   store = configureStore({
-    reducer: persistReducer(
-      persistence,
-      combineReducers({
-        generation: generationReducer,
-        settings: settingsReducer,
-        progress: progressReducer,
-        attempts: attemptsReducer,
-        rounds: roundsReducer,
-        course: () => course,
-        clock: clockReducer,
-        toast: toastReducer,
-        storageStatus: storageStatusReducer,
+    reducer: persistReducer(persistence, rootReducer(course)) as unknown as Reducer<RootState>,
+    middleware: withDefaults =>
+      withDefaults({
+        immutableCheck: CHECKS,
+        serializableCheck: { ...CHECKS, ignoredActions: [PERSIST, REHYDRATE, FLUSH] },
       }),
-    ),
-    // No thunks, and the development checks would walk the whole course on every action.
-    middleware: () => new Tuple(),
     devTools: false,
   })
 
@@ -73,5 +100,5 @@ export const createStore = (course: Course, storage: KeyValueStorage): AppStore 
       void persistor.flush()
     }
   })
-  return store
+  return { ...store, retrySaving: writer.retry }
 }

@@ -1,7 +1,8 @@
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
-import type { RootState, AppStore } from './createStore'
+import type { AppStore } from './createStore'
+import type { AppDispatch, RootState } from './state'
 
 export const useAppStore = useStore.withTypes<AppStore>()
-export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>()
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>()
 export const useAppSelector = useSelector.withTypes<RootState>()

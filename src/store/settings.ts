@@ -2,7 +2,7 @@ import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 
 import type { UnitRef } from '../models/course'
 import { DEFAULT_SETTINGS, type SwitchName } from '../models/settings'
-import { progressReset } from './reset'
+import { answerUndone, phraseAnswered } from './answers'
 
 const settingsSlice = createSlice({
   name: 'settings',
@@ -16,9 +16,23 @@ const settingsSlice = createSlice({
         draft.lastUnit = { level, unit }
       }
     },
+    backupSaved: (draft, { payload }: PayloadAction<string>) => {
+      draft.lastBackupAt = payload
+    },
   },
-  extraReducers: builder => builder.addCase(progressReset, settings => ({ ...settings, lastUnit: null })),
+  extraReducers: builder =>
+    builder
+      .addCase(phraseAnswered, (draft, { payload }) => {
+        if (payload.metIn) {
+          draft.currentUnit = payload.metIn
+        }
+      })
+      .addCase(answerUndone, (draft, { payload }) => {
+        if (payload.answer.metIn) {
+          draft.currentUnit = payload.currentUnit
+        }
+      }),
 })
 
-export const { switchSet, unitOpened } = settingsSlice.actions
+export const { switchSet, unitOpened, backupSaved } = settingsSlice.actions
 export const settingsReducer = settingsSlice.reducer

@@ -1,6 +1,6 @@
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 
-export type Toast = 'audioUnavailable' | 'saveFailed' | 'progressReset'
+export type Toast = 'audioUnavailable' | 'saveFailed' | 'progressReset' | 'backupSaved' | 'backupRestored'
 
 const toastSlice = createSlice({
   name: 'toast',

@@ -2,12 +2,13 @@ import range from 'lodash/range'
 
 import { type Box, INTERVAL_DAYS, type PhraseProgress } from '../models/boxes'
 import type { Phrase } from '../models/course'
-import { unitKeyOfId } from '../models/courseIndex'
+import type { DayLog } from '../models/dayLog'
+import { dayLogOf, progressOf } from '../models/learnerData'
 import { type PackedAttempt, packAttempt } from '../models/packedAttempt'
 import { type GameRound, QUESTION_TYPES, isRight } from '../models/quiz'
-import { changedRows, headRow } from '../store/persistence/changedRows'
-import { NOTHING_SAVED, type SavedState } from '../store/persistence/format'
-import type { ProgressState } from '../store/progress'
+import { studyDayOf } from '../models/studyDay'
+import { changedRows } from '../store/persistence/changedRows'
+import { HEAD_KEY, NOTHING_SAVED, type SavedState, headRow } from '../store/persistence/format'
 
 export const DAY = 86_400_000
 
@@ -67,6 +68,10 @@ const roundsOf = (count: number, now: number): GameRound[] =>
     correct: index % 11,
   }))
 
+/** Every day up to yesterday. */
+export const daysOf = (count: number, now: number): DayLog =>
+  dayLogOf(range(-count, 0).map(day => ({ day: studyDayOf(now, day), answers: 80, correct: 68, newPhrases: 10 })))
+
 /** Has studied every phrase, and has a fifth of them due. */
 export const veteran = (phrases: Phrase[], quizzes: number, now: number): Learner => ({
   records: phrases.map(({ id }, index) => {
@@ -80,15 +85,25 @@ export const veteran = (phrases: Phrase[], quizzes: number, now: number): Learne
   }),
   attempts: attemptsOf(phrases, quizzes, now),
   rounds: roundsOf(quizzes, now),
+  days: daysOf(quizzes, now),
+})
+
+export const dataOf = ({ records = [], ...slices }: Learner): SavedState => ({
+  ...NOTHING_SAVED,
+  ...slices,
+  progress: progressOf(records),
 })
 
 /** The rows that the app would have saved for this learner. */
-export const savedRows = ({ records = [], ...slices }: Learner): [string, string][] => {
-  const progress: ProgressState = {}
-  records.forEach(record => {
-    const key = unitKeyOfId(record.phraseId)
-    progress[key] = { ...progress[key], [record.phraseId]: record }
-  })
-  const state = { ...NOTHING_SAVED, ...slices, progress }
-  return [headRow(state), ...changedRows(NOTHING_SAVED, state)] as [string, string][]
+export const savedRows = (learner: Learner): [string, string][] => {
+  const state = dataOf(learner)
+  return [[HEAD_KEY, headRow(state)], ...changedRows(NOTHING_SAVED, state)] as [string, string][]
+}
+
+/** The rows that version 1.0.0 would have saved: no checksum, no day log and four settings. */
+export const firstVersionRows = (learner: Learner): [string, string][] => {
+  const { generation, settings } = dataOf(learner)
+  const { autoplayAudio, pinyinHint, haptics, lastUnit } = settings
+  const head = { format: 1, generation, settings: { autoplayAudio, pinyinHint, haptics, lastUnit } }
+  return [[HEAD_KEY, JSON.stringify(head)], ...savedRows({ ...learner, days: {} }).slice(1)]
 }

@@ -1,16 +1,16 @@
-import { type RootState, type AppStore, createStore } from '../store/createStore'
-import { SAVED_SLICES } from '../store/persistence/format'
+import type { DeviceStorage } from '../services/keyValueStorage'
+import { type AppStore, createStore } from '../store/createStore'
+import { SAVED_SLICES, type SavedState } from '../store/persistence/format'
 import { course } from './course'
-import type { MemoryStorage } from './memoryStorage'
 
 /** Lets every read and write finish. Needs fake timers. */
 export const drain = (): Promise<void> => jest.advanceTimersByTimeAsync(0)
 
-export const openStore = async (storage: MemoryStorage): Promise<AppStore> => {
+export const openStore = async (storage: DeviceStorage): Promise<AppStore> => {
   const store = createStore(course, storage)
   await drain()
   return store
 }
 
-export const savedPart = (store: AppStore): Partial<RootState> =>
-  Object.fromEntries(SAVED_SLICES.map(slice => [slice, store.getState()[slice]]))
+export const savedPart = (store: AppStore): SavedState =>
+  Object.fromEntries(SAVED_SLICES.map(slice => [slice, store.getState()[slice]])) as SavedState

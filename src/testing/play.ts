@@ -4,7 +4,7 @@ import type { ReactTestInstance } from 'react-test-renderer'
 import type { Phrase } from '../models/course'
 import { phrases } from './course'
 import { speaker } from './fakeSound'
-import { tap, tapButton, tapId, textById, textOf } from './renderApp'
+import { tap, tapButton, textById, textOf } from './renderApp'
 
 const find = (test: (phrase: Phrase) => boolean): Phrase => phrases.find(test) as Phrase
 
@@ -13,10 +13,12 @@ export const phraseOnCard = (): Phrase => {
   return find(phrase => phrase.hanzi === hanzi)
 }
 
+export const flip = (): Promise<void> => tap(screen.getByText('Show answer'))
+
 /** Flips the card in view and grades it. */
 export const grade = async (knew: boolean): Promise<Phrase> => {
   const phrase = phraseOnCard()
-  await tapId('card')
+  await flip()
   await tap(screen.getByText(knew ? 'Knew it' : 'Again'))
   return phrase
 }

@@ -2,12 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { AppState, type AppStateStatus } from 'react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
 
-import { AppWith, openStore } from '../app/App'
+import { openStore } from '../app/App'
+import Shell from '../app/Shell'
 import type { PhraseProgress } from '../models/boxes'
 import { stopClip } from '../services/audio'
 import type { AppStore } from '../store/createStore'
 import { selectRecord } from '../store/selectors'
 import { pack } from './course'
+import { files } from './fakeFiles'
 import { speaker } from './fakeSound'
 import { setDeviceMuted } from './fakeVolume'
 import { type Learner, savedRows } from './learners'
@@ -24,6 +26,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW })
   stopClip()
   speaker.reset()
+  files.reset()
   setDeviceMuted(false)
   AppState.currentState = 'active'
   jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
@@ -48,7 +51,7 @@ type RunningApp = { store: AppStore; storage: MemoryStorage; record: (id: string
 export const renderApp = async ({ learner, content = pack, ...start }: Start = {}): Promise<RunningApp> => {
   const storage = start.storage ?? createMemoryStorage(learner && savedRows(learner))
   const store = openStore(content, storage) as AppStore
-  render(<AppWith store={store} onReadAgain={jest.fn()} />)
+  render(<Shell store={store} onReadAgain={jest.fn()} />)
   await wait(0)
   await wait(0)
   return { store, storage, record: id => selectRecord(store.getState(), id) }
@@ -60,7 +63,7 @@ export const restartApp = ({ storage }: RunningApp): Promise<RunningApp> => {
   return renderApp({ storage: createMemoryStorage(storage.rows) })
 }
 
-/** Presses, then waits out the animations and the guard against double taps. */
+/** Presses, as a key or a screen reader would, then waits out the animations. */
 export const tap = async (element: ReactTestInstance | undefined): Promise<void> => {
   await act(async () => fireEvent.press(element as ReactTestInstance))
   await wait()

@@ -11,6 +11,7 @@ type Paint = { fill?: ColorRole; line?: ColorRole; text: ColorRole }
 const LOOKS = {
   primary: { fill: 'primary', text: 'onPrimary' },
   outline: { line: 'primary', text: 'primary' },
+  quiet: { fill: 'card', line: 'border', text: 'primary' },
   plain: { text: 'primary' },
   right: { fill: 'rightSoft', line: 'right', text: 'right' },
   wrong: { fill: 'wrongSoft', line: 'wrong', text: 'wrong' },

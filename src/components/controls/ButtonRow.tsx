@@ -1,9 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import styled from 'styled-components/native'
 
 import { SPACE } from '../../constants/theme/spacings'
-import { TEXT_SCALE } from '../../constants/theme/textScale'
+import { useTextScale } from '../../hooks/useTextScale'
 
 const NARROWEST_BUTTON = 136
 
@@ -13,15 +12,22 @@ const Wrap = styled.View`
   gap: ${SPACE.xs}px;
 `
 
-const Share = styled.View<{ $basis: number }>`
+const Share = styled.View<{ $basis: string }>`
   flex-grow: 1;
   flex-shrink: 1;
-  flex-basis: ${({ $basis }) => $basis}px;
+  flex-basis: ${({ $basis }) => $basis};
 `
 
+type ButtonRowProps = {
+  /** Each is as wide as its label needs, and they share what is left. */
+  fitted?: boolean
+  children: ReactNode
+}
+
 /** Buttons of equal width, which stack when large text leaves no room. */
-const ButtonRow = ({ children }: { children: ReactNode }): ReactElement => {
-  const basis = NARROWEST_BUTTON * useWindowDimensions().fontScale * TEXT_SCALE
+const ButtonRow = ({ fitted, children }: ButtonRowProps): ReactElement => {
+  const narrowest = NARROWEST_BUTTON * useTextScale()
+  const basis = fitted ? 'auto' : `${narrowest}px`
   return <Wrap>{Children.map(children, button => button && <Share $basis={basis}>{button}</Share>)}</Wrap>
 }
 

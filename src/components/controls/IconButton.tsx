@@ -16,10 +16,17 @@ const Target = styled(Touchable)`
   opacity: ${({ disabled }) => (disabled ? DISABLED_OPACITY : 1)};
 `
 
-type IconButtonProps = { drawing: Drawing; label: string; color: ColorRole; onPress: () => void; disabled?: boolean }
+type IconButtonProps = {
+  drawing: Drawing
+  label: string
+  color: ColorRole
+  onPress: () => void
+  disabled?: boolean
+  rapid?: boolean
+}
 
-const IconButton = ({ drawing, label, color, onPress, disabled }: IconButtonProps): ReactElement => (
-  <Target aria-label={label} onPress={() => onPress()} disabled={disabled}>
+const IconButton = ({ drawing, label, color, onPress, disabled, rapid }: IconButtonProps): ReactElement => (
+  <Target aria-label={label} onPress={onPress} rapid={rapid} disabled={disabled}>
     <Icon drawing={drawing} color={color} />
   </Target>
 )

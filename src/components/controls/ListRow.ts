@@ -4,8 +4,9 @@ import { SIZE, SPACE } from '../../constants/theme/spacings'
 import { surface } from '../page/layout'
 import Touchable from './Touchable'
 
-const ListRow = styled(Touchable)`
+const ListRow = styled(Touchable)<{ $marked?: boolean }>`
   ${surface}
+  ${({ theme, $marked }) => $marked && `border-color: ${theme.colors.highlight};`}
   flex-direction: row;
   align-items: center;
   gap: ${SPACE.sm}px;

@@ -1,13 +1,31 @@
 import type { ReactElement } from 'react'
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 
+import { pointerOf } from '../../services/pointer'
+import { acceptsPress } from './doubleTap'
+
 const PRESSED = { opacity: 0.6 }
 
-type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>
+  onPress: () => void
+  /** May be tapped as fast as one likes. */
+  rapid?: boolean
+  /** A surface that takes a tap, but is no button: it does not dim, and keys and screen readers pass over it. */
+  surface?: boolean
+}
 
-/** A button that dims while it is pressed. */
-const Touchable = ({ style, ...props }: TouchableProps): ReactElement => (
-  <Pressable role='button' {...props} style={({ pressed }) => [style, pressed && PRESSED]} />
+const SURFACE = { accessible: false, tabIndex: -1 } as const
+const BUTTON = { role: 'button' } as const
+
+/** Every control is one of these. It dims while it is pressed, and takes a double tap as one. */
+const Touchable = ({ style, onPress, rapid = false, surface, ...props }: TouchableProps): ReactElement => (
+  <Pressable
+    {...(surface ? SURFACE : BUTTON)}
+    {...props}
+    style={surface ? style : ({ pressed }) => [style, pressed && PRESSED]}
+    onPress={event => acceptsPress(pointerOf(event), rapid) && onPress()}
+  />
 )
 
 export default Touchable

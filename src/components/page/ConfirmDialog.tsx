@@ -22,12 +22,21 @@ type ConfirmDialogProps = {
   title: string
   text: string
   confirmLabel: string
+  /** The step loses nothing, so its button is not red. */
+  isSafe?: boolean
   onConfirm: () => void
   onCancel: () => void
 }
 
 /** A Modal, as it alone keeps the keyboard and screen readers inside the dialog on every platform. */
-const ConfirmDialog = ({ title, text, confirmLabel, onConfirm, onCancel }: ConfirmDialogProps): ReactElement => (
+const ConfirmDialog = ({
+  title,
+  text,
+  confirmLabel,
+  isSafe,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement => (
   <Modal
     transparent
     statusBarTranslucent
@@ -42,7 +51,7 @@ const ConfirmDialog = ({ title, text, confirmLabel, onConfirm, onCancel }: Confi
         <Body>{text}</Body>
         <ButtonRow>
           <Button look='outline' label={labels.common.cancel} onPress={onCancel} />
-          <Button look='wrong' label={confirmLabel} onPress={onConfirm} />
+          <Button look={isSafe ? 'primary' : 'wrong'} label={confirmLabel} onPress={onConfirm} />
         </ButtonRow>
       </Sheet>
     </ScrollView>

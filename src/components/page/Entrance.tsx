@@ -5,12 +5,14 @@ import { prefersReducedMotion } from '../../services/reducedMotion'
 import { springToRest } from './motion'
 
 const RISE = 24
+const BOUNCY = { stiffness: 180, damping: 9 }
 
-/** Its children rise into place as they appear. */
-const Entrance = ({ children }: { children: ReactNode }): ReactElement => {
-  const [translateY] = useState(() => new Animated.Value(prefersReducedMotion() ? 0 : RISE))
-  useEffect(() => springToRest(translateY), [translateY])
-  return <Animated.View style={{ transform: [{ translateY }] }}>{children}</Animated.View>
+/** Its children rise into place as they appear, or pop up with a bounce. */
+const Entrance = ({ pops, children }: { pops?: boolean; children: ReactNode }): ReactElement => {
+  const [away] = useState(() => new Animated.Value(prefersReducedMotion() ? 0 : 1))
+  useEffect(() => springToRest(away, pops ? BOUNCY : undefined), [away, pops])
+  const motion = pops ? { scale: Animated.subtract(1, away) } : { translateY: Animated.multiply(away, RISE) }
+  return <Animated.View style={{ transform: [motion] }}>{children}</Animated.View>
 }
 
 export default Entrance

@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { type ReactElement, type ReactNode, use, useLayoutEffect, useRef } from 'react'
-import { Platform, ScrollView, type ScrollViewProps } from 'react-native'
+import { type ReactElement, type ReactNode, useRef } from 'react'
+import { ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import styled from 'styled-components/native'
 
@@ -8,7 +7,9 @@ import { color } from '../../constants/theme'
 import type { ColorRole } from '../../constants/theme/colors'
 import { RADIUS, SIZE, SPACE } from '../../constants/theme/spacings'
 import { useIsSideways } from '../../hooks/useIsSideways'
-import { Column } from './layout'
+import { useScrollReset } from '../../hooks/useScrollReset'
+import { sideFooterWidth, useIsAboveTabBar } from './frame'
+import { Column, KEYBOARD_SCROLL } from './layout'
 
 export const PAGE_SCROLL: ScrollViewProps = {
   contentContainerStyle: {
@@ -19,13 +20,17 @@ export const PAGE_SCROLL: ScrollViewProps = {
     padding: SPACE.md,
     gap: SPACE.xs,
   },
-  // A page with nothing to press must still scroll from the keyboard.
-  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+  ...KEYBOARD_SCROLL,
 }
 
 const Ground = styled.View`
   flex: 1;
   background-color: ${color('page')};
+`
+
+// Navy on every screen, as the status bar's icons are always light.
+const UnderStatusBar = styled.View`
+  background-color: ${color('band')};
 `
 
 const Body = styled.View<{ $sideways: boolean }>`
@@ -48,56 +53,67 @@ const Foot = styled.View<{ $tint?: ColorRole }>`
 `
 
 const Actions = styled(Column)`
+  flex-shrink: 1;
   gap: ${SPACE.xs}px;
   padding: ${SPACE.sm}px ${SPACE.md}px;
 `
 
-const BESIDE = { width: '36%', borderTopRightRadius: 0, borderTopWidth: 0 } as const
+const BESIDE = { borderTopRightRadius: 0, borderTopWidth: 0 } as const
 
 type PageProps = {
   header?: ReactNode
   /** Stays under the thumb while the page scrolls: below it, or beside it on a phone that is held sideways. */
   footer?: ReactNode
   footerTint?: ColorRole
-  /** The children are a list that scrolls itself. */
-  isList?: boolean
+  /** Beside the page, the footer is just one button wide. */
+  slimFooter?: boolean
+  /** The children do their own scrolling. */
+  ownScroll?: boolean
   /** The page goes back to its top when this changes. */
   scrollKey?: string | number
+  /** Keeps the end of the page in view. */
+  showsEnd?: boolean
   children: ReactNode
 }
 
-const Page = ({ header, footer, footerTint, isList, scrollKey, children }: PageProps): ReactElement => {
+const Page = (props: PageProps): ReactElement => {
+  const { header, footer, footerTint, slimFooter, ownScroll, scrollKey, showsEnd, children } = props
   const insets = useSafeAreaInsets()
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
+  const { width } = useWindowDimensions()
   const isSideways = useIsSideways()
   const scroller = useRef<ScrollView>(null)
-  const shownKey = useRef(scrollKey)
-  useLayoutEffect(() => {
-    if (shownKey.current !== scrollKey) {
-      shownKey.current = scrollKey
-      scroller.current?.scrollTo({ y: 0, animated: false })
+  const onScroll = useScrollReset(scrollKey, () => scroller.current?.scrollTo({ y: 0, animated: false }))
+  const bottom = { paddingBottom: useIsAboveTabBar() ? 0 : insets.bottom }
+  const showEnd = (): void => {
+    if (showsEnd) {
+      scroller.current?.scrollToEnd({ animated: false })
     }
-  }, [scrollKey])
+  }
+  const follows = showsEnd !== undefined && { onLayout: showEnd, onContentSizeChange: showEnd }
 
-  const bottom = { paddingBottom: isAboveTabBar ? 0 : insets.bottom }
   return (
     <Ground>
+      <UnderStatusBar style={{ height: insets.top }} />
       {header}
-      <Body
-        $sideways={isSideways}
-        style={{ paddingTop: header ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
-      >
+      <Body $sideways={isSideways} style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
         <Content style={(isSideways || !footer) && bottom}>
-          {isList ? (
+          {ownScroll ? (
             children
           ) : (
-            <ScrollView ref={scroller} {...PAGE_SCROLL}>
+            <ScrollView ref={scroller} onScroll={onScroll} {...PAGE_SCROLL} {...follows}>
               {children}
             </ScrollView>
           )}
         </Content>
         {Boolean(footer) && (
-          <Foot $tint={footerTint} style={[bottom, isSideways && BESIDE]}>
+          <Foot
+            $tint={footerTint}
+            style={[
+              bottom,
+              isSideways && BESIDE,
+              isSideways && { width: sideFooterWidth(slimFooter ? 'slim' : 'wide', width) },
+            ]}
+          >
             <Actions>{footer}</Actions>
           </Foot>
         )}

@@ -1,30 +1,27 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
-import { StatusBar, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import styled, { useTheme } from 'styled-components/native'
 
-import { SIZE, SPACE } from '../../constants/theme/spacings'
+import { SPACE } from '../../constants/theme/spacings'
 import { useIsSideways } from '../../hooks/useIsSideways'
+import { barHeight } from './frame'
 import { Column } from './layout'
 
-const Line = styled(Column)`
+const Line = styled(Column)<{ $sideways: boolean }>`
   flex-direction: row;
   align-items: center;
-  min-height: ${SIZE.bar}px;
-  padding: ${SPACE.xxs}px;
+  min-height: ${({ $sideways }) => barHeight($sideways)}px;
+  padding: 0 ${SPACE.xxs}px;
+  ${({ $sideways }) => $sideways && 'max-width: 100%;'}
 `
 
-/** The strip under the status bar, whose icons it keeps readable. */
 const TopBar = ({ ground, children }: { ground: 'band' | 'page'; children: ReactNode }): ReactElement => {
-  const { colors, isDark } = useTheme()
-  const { top, left, right } = useSafeAreaInsets()
-  const isSideways = useIsSideways()
-  const isFocused = useIsFocused()
+  const { colors } = useTheme()
+  const { left, right } = useSafeAreaInsets()
   return (
-    <View style={{ backgroundColor: colors[ground], paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      {isFocused && <StatusBar barStyle={isDark || ground === 'band' ? 'light-content' : 'dark-content'} />}
-      <Line style={isSideways && { maxWidth: '100%' }}>{children}</Line>
+    <View style={{ backgroundColor: colors[ground], paddingLeft: left, paddingRight: right }}>
+      <Line $sideways={useIsSideways()}>{children}</Line>
     </View>
   )
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import styled, { css } from 'styled-components/native'
 
 import { color } from '../../constants/theme'
@@ -47,3 +48,16 @@ export const Panel = styled(Stack)`
   ${surface}
   padding: ${SPACE.md}px;
 `
+
+export const note = css`
+  background-color: ${color('highlightSoft')};
+  border-radius: ${RADIUS.card}px;
+`
+
+export const Note = styled(Stack)`
+  ${note}
+  padding: ${SPACE.sm}px;
+`
+
+/** A scroll view with nothing to press must still scroll from a browser's keyboard. */
+export const KEYBOARD_SCROLL = { tabIndex: Platform.OS === 'web' ? 0 : undefined } as const

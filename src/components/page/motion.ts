@@ -25,10 +25,10 @@ export const throwTo = (
   return () => clearTimeout(timer)
 }
 
-export const springToRest = (value: Animated.Value): void => {
+export const springToRest = (value: Animated.Value, feel?: Partial<typeof SPRING>): void => {
   if (prefersReducedMotion()) {
     value.setValue(0)
   } else {
-    Animated.spring(value, { ...NATIVE_DRIVER, ...SPRING, toValue: 0 }).start()
+    Animated.spring(value, { ...NATIVE_DRIVER, ...SPRING, ...feel, toValue: 0 }).start()
   }
 }

@@ -52,10 +52,18 @@ export const Heading = styled(BaseText).attrs({ role: 'heading', ...LARGE })`
   ${textStyle(TYPEFACES.bold, TEXT_SIZES.lead, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
 `
 
+export const Title = styled(BaseText).attrs(LARGE)`
+  ${textStyle(TYPEFACES.bold, TEXT_SIZES.title, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
+`
+
 export const Figure = styled(BaseText).attrs(LARGE)`
   ${textStyle(TYPEFACES.bold, TEXT_SIZES.figure, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
 `
 
 export const SectionTitle = styled(Strong).attrs({ role: 'heading' })`
   margin-top: ${SPACE.xs}px;
+`
+
+export const Link = styled(BaseText).attrs(LARGE)`
+  ${textStyle(TYPEFACES.bold, TEXT_SIZES.caption, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
 `

@@ -6,9 +6,9 @@ export const TYPEFACES = {
   hanziBold: 'NotoSansSC-Medium',
 } as const
 
-export const TEXT_SIZES = { fine: 12, caption: 14, body: 16, pinyin: 18, lead: 20, figure: 44 } as const
+export const TEXT_SIZES = { fine: 12, caption: 14, body: 16, pinyin: 18, lead: 20, title: 24, figure: 44 } as const
 
-export const HANZI_SIZES = { row: 22, tile: 26, word: 30, long: 32, medium: 40, short: 56 } as const
+export const HANZI_SIZES = { small: 18, row: 22, tile: 26, word: 30, long: 32, medium: 40, short: 56 } as const
 
 export const LINE_HEIGHTS = { tight: 1.25, normal: 1.4 } as const
 

@@ -5,10 +5,14 @@ import Notice from '../../components/page/Notice'
 import { labels } from '../../constants/wording'
 import { useCourseNavigation } from './useCourseNavigation'
 
-const NotFound = (): ReactElement => {
+const NotFound = ({
+  message = labels.notices.notFound,
+}: {
+  message?: { title: string; text: string }
+}): ReactElement => {
   const { openHome } = useCourseNavigation()
   return (
-    <Notice message={labels.notices.notFound}>
+    <Notice message={message}>
       <Button label={labels.notices.goHome} onPress={openHome} />
     </Notice>
   )

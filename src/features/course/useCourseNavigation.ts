@@ -1,16 +1,27 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 
-import type { TabRoutes } from '../../@types/routes'
-import type { UnitRef } from '../../models/course'
+import type { DictEntry, Pattern, Phrase } from '../../models/course'
+import { wordIdOf } from '../../models/words'
 
-/** Ways into the Home tab that work from any screen, and close whatever is open above the tabs. */
-export const useCourseNavigation = (): { openHome: () => void; openUnit: (unit: UnitRef) => void } => {
+type CourseNavigation = {
+  /** Closes whatever is open above the tabs. */
+  openHome: () => void
+  openPhrase: (phrase: Phrase) => void
+  openWord: (entry: DictEntry) => void
+  openPattern: (pattern: Pattern) => void
+}
+
+/** Ways into the course that work from any screen. A page opens on the nearest stack, so Back retraces the steps. */
+export const useCourseNavigation = (): CourseNavigation => {
   const navigation = useNavigation()
-  const open = (params: TabRoutes['Course']): void =>
-    navigation.navigate('Tabs', { screen: 'Course', params }, { pop: true })
+  const open = (page: 'Phrase' | 'Word' | 'Pattern', id: string): void =>
+    navigation.dispatch(StackActions.push(page, { id }))
 
   return {
-    openHome: () => open({ screen: 'Home', pop: true }),
-    openUnit: ({ level, unit }) => open({ screen: 'Unit', params: { level, unit }, initial: false, pop: true }),
+    openHome: () =>
+      navigation.navigate('Tabs', { screen: 'Course', params: { screen: 'Home', pop: true } }, { pop: true }),
+    openPhrase: ({ id }) => open('Phrase', id),
+    openWord: entry => open('Word', wordIdOf(entry)),
+    openPattern: ({ id }) => open('Pattern', id),
   }
 }

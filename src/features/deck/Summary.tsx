@@ -1,88 +1,90 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 import Button, { type ButtonProps } from '../../components/controls/Button'
 import ButtonRow from '../../components/controls/ButtonRow'
 import CloseButton from '../../components/controls/CloseButton'
-import RepeatGuard from '../../components/controls/RepeatGuard'
 import Page from '../../components/page/Page'
 import TopBar from '../../components/page/TopBar'
-import { Stretch, Panel, Row } from '../../components/page/layout'
-import { Body, Figure, Heading, SectionTitle, Strong } from '../../components/text/Latin'
+import { Stretch } from '../../components/page/layout'
+import { Heading, SectionTitle } from '../../components/text/Latin'
 import { formatLabel, labels } from '../../constants/wording'
-import Cheer from '../exercise/Cheer'
-import MissedPhrase from './MissedPhrase'
-import { answeredCount, missedCards } from './rules/deck'
+import { useMainKey } from '../../hooks/useKeys'
+import { useCourseNavigation } from '../course/useCourseNavigation'
+import PhraseRow from '../phrase/PhraseRow'
+import { useSpeaker } from '../phrase/useSpeaker'
+import DayDone from '../today/DayDone'
+import { useToday } from '../today/useToday'
+import Tally from './Tally'
+import UndoButton from './UndoButton'
+import { missedCards } from './rules/deck'
 import { type Study, toLookAgain } from './rules/study'
+import type { ActOnStudy } from './useStudy'
 
-export type NextStep = ButtonProps & { reason?: string }
-
-type SummaryProps = {
+export type SummaryProps = {
   study: Study
-  nextStep: NextStep | undefined
-  undoButton: ReactNode
-  onLookAgain: () => void
+  act: ActOnStudy
   onDone: () => void
+  /** The deck belongs to another page, and its way on is back there. */
+  leadsBack?: boolean
+  /** Comes before Today's next step. */
+  nextStep?: ButtonProps & { remark: string }
 }
 
-const Summary = ({ study, nextStep, undoButton, onLookAgain, onDone }: SummaryProps): ReactElement => {
-  const { deck } = study
-  const remaining = toLookAgain(study).length
-  const hasLookedAgain = study.secondLook !== undefined && remaining === 0
-  const missed = missedCards(deck)
-  const known = answeredCount(deck) - missed.length
-  const lookAgain: ButtonProps | undefined =
-    remaining > 0
-      ? {
-          label: labels.summary.lookAgain,
-          detail: formatLabel(labels.summary.lookAgainDetail, { count: remaining }),
-          onPress: onLookAgain,
-        }
-      : undefined
-  const [main, ...others] = [lookAgain, nextStep, { label: labels.common.done, onPress: onDone }].filter(step => !!step)
-  const button = (step: ButtonProps | undefined, look: 'primary' | 'outline'): ReactNode =>
-    step && <Button key={step.label} look={look} label={step.label} detail={step.detail} onPress={step.onPress} />
-  const tally = (count: number, label: string, role: 'right' | 'wrong'): ReactElement => (
-    <Stretch accessible $gap='xxs' testID={`tally-${role}`}>
-      <Figure $color={role} $centered>
-        {count}
-      </Figure>
-      <Body $centered>{label}</Body>
-    </Stretch>
-  )
+const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): ReactElement => {
+  const { deck, secondLook } = study
+  const { today, action } = useToday()
+  const { openPhrase } = useCourseNavigation()
+  const { say } = useSpeaker()
+  const [missed, remaining] = [missedCards(deck), toLookAgain(study)]
+  const isDayDone = !leadsBack && !deck.closed && !nextStep && today.step === 'done'
 
+  const lookAgain = remaining > 0 && {
+    label: labels.summary.lookAgain,
+    detail: formatLabel(labels.summary.lookAgainDetail, { count: remaining }),
+    onPress: () => act({ type: 'lookAgain' }),
+  }
+  const carryOn = deck.closed && {
+    label: labels.summary.carryOn,
+    detail: formatLabel(labels.summary.carryOnDetail, { count: deck.queue.length }),
+    onPress: () => act({ type: 'carryOn' }),
+  }
+  const done = { label: labels.common.done, onPress: onDone }
+  const onward = carryOn || (!leadsBack && !isDayDone && (nextStep ?? action))
+  const steps: (ButtonProps | false | undefined)[] = [lookAgain, ...(leadsBack ? [done, onward] : [onward, done])]
+  const [main = done, ...others] = steps.filter(step => !!step)
+  useMainKey(main.onPress)
+
+  const button = (step: ButtonProps, look: 'primary' | 'outline'): ReactElement => (
+    <Button key={step.label} look={look} label={step.label} detail={step.detail} onPress={step.onPress} />
+  )
+  const left = leadsBack || today.left === 0 ? undefined : formatLabel(labels.today.review.lead, { count: today.left })
   return (
     <Page
       header={
         <TopBar ground='page'>
-          <RepeatGuard step='summary'>
-            <CloseButton onPress={onDone} />
-          </RepeatGuard>
+          <CloseButton onPress={onDone} />
           <Stretch>
             <Heading $centered>{deck.closed ? labels.summary.closed : labels.summary.finished}</Heading>
           </Stretch>
-          {undoButton}
+          <UndoButton act={act} />
         </TopBar>
       }
       footer={
-        <RepeatGuard step='summary'>
+        <>
           {button(main, 'primary')}
           {others.length > 0 && <ButtonRow>{others.map(step => button(step, 'outline'))}</ButtonRow>}
-        </RepeatGuard>
+        </>
       }
     >
-      <Panel $gap='md'>
-        <Cheer score={{ correct: known, total: known + missed.length }} />
-        <Row>
-          {tally(known, labels.summary.known, 'right')}
-          {tally(missed.length, labels.deck.again, 'wrong')}
-        </Row>
-        {nextStep?.reason !== undefined && <Strong $centered>{nextStep.reason}</Strong>}
-      </Panel>
+      {isDayDone && <DayDone celebrates />}
+      <Tally deck={deck} cheers={!isDayDone} remark={nextStep?.remark ?? left} />
       {missed.length > 0 && (
-        <SectionTitle>{hasLookedAgain ? labels.summary.lookedAgain : labels.summary.missed}</SectionTitle>
+        <SectionTitle>
+          {secondLook && remaining === 0 ? labels.summary.lookedAgain : labels.summary.missed}
+        </SectionTitle>
       )}
       {missed.map(({ phrase }) => (
-        <MissedPhrase key={phrase.id} phrase={phrase} />
+        <PhraseRow key={phrase.id} phrase={phrase} onOpen={openPhrase} onPlay={say} />
       ))}
     </Page>
   )

@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react'
 
+import { Stack } from '../../components/page/layout'
 import { Hanzi } from '../../components/text/Hanzi'
+import { Caption } from '../../components/text/Latin'
 import { SPACE } from '../../constants/theme/spacings'
 import { labels } from '../../constants/wording'
-import type { Score } from '../../models/quiz'
 
-/** "Very good" or "Keep going", above a score. */
-const Cheer = ({ score }: { score: Score }): ReactElement => (
-  <Hanzi aria-hidden $size='medium' $color='highlight' $centered style={{ paddingLeft: SPACE.lg }}>
-    {score.correct > score.total / 2 ? labels.summary.cheer : labels.summary.encourage}
-  </Hanzi>
-)
+const Cheer = ({ wentWell }: { wentWell: boolean }): ReactElement => {
+  const { hanzi, meaning } = wentWell ? labels.summary.cheer : labels.summary.encourage
+  return (
+    <Stack $gap='none'>
+      <Hanzi $size='medium' $color='highlight' $centered style={{ paddingLeft: SPACE.lg }}>
+        {hanzi}
+      </Hanzi>
+      <Caption $centered>{meaning}</Caption>
+    </Stack>
+  )
+}
 
 export default Cheer

@@ -18,10 +18,24 @@ const Position = styled(Capitals)`
   padding: 0 ${SPACE.sm}px;
 `
 
-type ExerciseBarProps = { title: string; done: number; total: number; onClose: () => void; children?: ReactNode }
+type ExerciseBarProps = {
+  title: string
+  current: number
+  done?: number
+  total: number
+  onClose: () => void
+  children?: ReactNode
+}
 
-const ExerciseBar = ({ title, done, total, onClose, children }: ExerciseBarProps): ReactElement => {
-  const place = { current: done + 1, total }
+const ExerciseBar = ({
+  title,
+  current,
+  done = current - 1,
+  total,
+  onClose,
+  children,
+}: ExerciseBarProps): ReactElement => {
+  const place = { current, total }
   useAnnouncement(formatLabel(labels.common.positionSpoken, place))
   return (
     <>

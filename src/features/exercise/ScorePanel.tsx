@@ -11,7 +11,7 @@ const FILLS_PAGE = { flexGrow: 1, justifyContent: 'center' } as const
 
 const ScorePanel = ({ score, grows }: { score: Score; grows?: boolean }): ReactElement => (
   <Panel style={grows && FILLS_PAGE}>
-    <Cheer score={score} />
+    <Cheer wentWell={score.correct > score.total / 2} />
     <Figure $centered>{formatLabel(labels.common.percent, { percent: scorePercent(score) })}</Figure>
     <Lead $centered>{formatLabel(labels.common.score, { correct: score.correct, total: score.total })}</Lead>
     <ProgressBar done={score.correct} total={score.total} />

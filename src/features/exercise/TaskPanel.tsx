@@ -3,13 +3,16 @@ import styled from 'styled-components/native'
 
 import { Panel } from '../../components/page/layout'
 import { Heading } from '../../components/text/Latin'
-import { useIsSideways } from '../../hooks/useIsSideways'
+import { SPACE } from '../../constants/theme/spacings'
+import { useIsShortScreen } from './useIsShortScreen'
 
 const STAGE_HEIGHT = 168
 
-const Stage = styled(Panel)<{ $grows?: boolean; $sideways: boolean }>`
+const Stage = styled(Panel)<{ $grows?: boolean; $short: boolean }>`
   flex-grow: ${({ $grows }) => ($grows ? 1 : 0)};
-  min-height: ${({ $sideways }) => ($sideways ? 0 : STAGE_HEIGHT)}px;
+  min-height: ${({ $short }) => ($short ? 0 : STAGE_HEIGHT)}px;
+  gap: ${({ $short }) => ($short ? SPACE.xs : SPACE.md)}px;
+  padding: ${({ $short }) => ($short ? SPACE.xs : SPACE.md)}px;
   justify-content: center;
 `
 
@@ -23,7 +26,7 @@ type TaskPanelProps = {
 const TaskPanel = ({ task, grows, children }: TaskPanelProps): ReactElement => (
   <>
     <Heading>{task}</Heading>
-    <Stage $sideways={useIsSideways()} $grows={grows} $gap='md'>
+    <Stage $short={useIsShortScreen()} $grows={grows}>
       {children}
     </Stage>
   </>

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react'
 
-import { Hanzi } from '../../components/text/Hanzi'
 import { Body, Pinyin } from '../../components/text/Latin'
+import { type Span, marked } from '../../components/text/marked'
 import type { Phrase } from '../../models/course'
+import PhraseText from './PhraseText'
 
-const PhraseLines = ({ phrase }: { phrase: Phrase }): ReactElement => (
+export type PhraseMarks = { hanzi?: Span; pinyin?: Span; english?: Span }
+
+const PhraseLines = ({ phrase, marks }: { phrase: Phrase; marks?: PhraseMarks }): ReactElement => (
   <>
-    <Hanzi>{phrase.hanzi}</Hanzi>
-    <Pinyin>{phrase.pinyin}</Pinyin>
-    <Body $color='textMuted'>{phrase.english}</Body>
+    <PhraseText phrase={phrase} mark={marks?.hanzi} />
+    <Pinyin>{marked(phrase.pinyin, marks?.pinyin)}</Pinyin>
+    <Body $color='textMuted'>{marked(phrase.english, marks?.english)}</Body>
   </>
 )
 

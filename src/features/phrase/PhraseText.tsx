@@ -1,24 +1,27 @@
 import type { ReactElement } from 'react'
 
-import { Hanzi, heroSize } from '../../components/text/Hanzi'
-import Unbroken from '../../components/text/Unbroken'
-import { SPACE } from '../../constants/theme/spacings'
+import Clauses from '../../components/text/Clauses'
+import { Hanzi, type HanziSize } from '../../components/text/Hanzi'
+import type { Span } from '../../components/text/marked'
+import type { ColorRole } from '../../constants/theme/colors'
 import type { Phrase } from '../../models/course'
 import { writtenWords } from '../../models/words'
+import { clausesOf } from './lineBreaks'
 
-// The closing mark is mostly blank, which pushes a short phrase off centre.
-const SHORT_PHRASE = { paddingLeft: SPACE.lg }
-
-/** A phrase's characters, large, on lines that break only between words. */
-const PhraseText = ({ phrase, testID }: { phrase: Phrase; testID?: string }): ReactElement => {
-  const size = heroSize(phrase.hanzi)
-  return (
-    <Hanzi testID={testID} $size={size} $centered style={size === 'short' && SHORT_PHRASE}>
-      {writtenWords(phrase).map(word => (
-        <Unbroken key={word.start} text={word.hanzi} />
-      ))}
-    </Hanzi>
-  )
+type PhraseTextProps = {
+  phrase: Phrase
+  size?: HanziSize
+  color?: ColorRole
+  centered?: boolean
+  mark?: Span
+  testID?: string
 }
+
+/** A phrase's characters, on lines that break at punctuation or between words. */
+const PhraseText = ({ phrase, size, color, centered, mark, testID }: PhraseTextProps): ReactElement => (
+  <Hanzi testID={testID} $size={size} $color={color} $centered={centered}>
+    <Clauses clauses={clausesOf(writtenWords(phrase))} mark={mark} />
+  </Hanzi>
+)
 
 export default PhraseText

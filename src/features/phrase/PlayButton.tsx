@@ -1,16 +1,14 @@
 import SoundOn from 'lucide-static/icons/volume-2.svg'
 import SoundOff from 'lucide-static/icons/volume-x.svg'
-import { type ReactElement, useSyncExternalStore } from 'react'
+import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import Touchable from '../../components/controls/Touchable'
-import { Stack } from '../../components/page/layout'
 import Icon from '../../components/text/Icon'
-import { Caption } from '../../components/text/Latin'
 import { color } from '../../constants/theme'
 import { RADIUS, SIZE } from '../../constants/theme/spacings'
 import { labels } from '../../constants/wording'
-import { isMuted, subscribeToMute } from '../../services/mute'
+import { useIsMuted } from './useIsMuted'
 
 const Disc = styled(Touchable)<{ $size: number }>`
   width: ${({ $size }) => $size}px;
@@ -22,15 +20,12 @@ const Disc = styled(Touchable)<{ $size: number }>`
 `
 
 const PlayButton = ({ onPress, small }: { onPress: () => void; small?: boolean }): ReactElement => {
-  const muted = useSyncExternalStore(subscribeToMute, isMuted)
-  const size = small ? SIZE.target : SIZE.play
+  const muted = useIsMuted()
+  const size = small ? SIZE.leastTarget : SIZE.play
   return (
-    <Stack $centered $gap='xxs'>
-      <Disc $size={size} aria-label={muted ? labels.sound.playMuted : labels.sound.play} onPress={onPress}>
-        <Icon drawing={muted ? SoundOff : SoundOn} color='onAccent' size={size / 2} />
-      </Disc>
-      {muted && !small && <Caption aria-hidden>{labels.sound.muted}</Caption>}
-    </Stack>
+    <Disc rapid $size={size} aria-label={muted ? labels.sound.playMuted : labels.sound.play} onPress={onPress}>
+      <Icon drawing={muted ? SoundOff : SoundOn} color='onAccent' size={size / 2} />
+    </Disc>
   )
 }
 

@@ -22,12 +22,12 @@ const toneNote = ({ syllables, entry }: Word): string | undefined => {
 }
 
 /** A word's glosses, and why it sounds different here, if it does. */
-const WordMeaning = ({ word, centered }: { word: Word; centered?: boolean }): ReactElement => {
+const WordMeaning = ({ word }: { word: Word }): ReactElement => {
   const note = toneNote(word)
   return (
     <>
-      {word.entry && <Body $centered={centered}>{word.entry.glosses.join('; ')}</Body>}
-      {note !== undefined && <Caption $centered={centered}>{note}</Caption>}
+      {word.entry && <Body>{word.entry.glosses.join('; ')}</Body>}
+      {note !== undefined && <Caption>{note}</Caption>}
     </>
   )
 }

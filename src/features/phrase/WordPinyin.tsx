@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
-import type { Word } from '../../models/words'
+import type { SpokenWord } from '../../models/toneChange'
 
 const Changed = styled.Text`
   text-decoration-line: underline;
@@ -9,7 +9,7 @@ const Changed = styled.Text`
 `
 
 /** A word's pinyin, with a light mark under each third tone that is said as a second. Goes inside a text. */
-const WordPinyin = ({ word }: { word: Word }): ReactElement => (
+const WordPinyin = ({ word }: { word: SpokenWord }): ReactElement => (
   <>
     {word.syllables.map(({ text, tone, spokenTone }, index) =>
       // eslint-disable-next-line react/no-array-index-key

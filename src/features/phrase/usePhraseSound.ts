@@ -1,46 +1,40 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useId } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
 import { AppState } from 'react-native'
 
 import type { Phrase } from '../../models/course'
-import { playClip, stopClip } from '../../services/audio'
 import { useAppStore } from '../../store/hooks'
-import { toastShown } from '../../store/toast'
+import { useSpeaker } from './useSpeaker'
 
-// A screen hears that it was left only after the next one has begun to speak.
-let speaker: string | undefined
+const SLOW_SPEED = 0.7
 
-const becomeSpeaker = (id: string): void => {
-  speaker = id
+export type PhraseSound = { play: () => void; playSlowly: () => void }
+
+type SoundOptions = {
+  /** Plays as it appears, if the learner's setting allows. */
+  mayAutoplay?: boolean
+  /** Changes with each appearance, where one phrase can follow itself. */
+  turn?: unknown
+  onFailure?: () => void
 }
 
-/** Returns a function that says the phrase. It falls silent on leaving and in the background. */
-export const usePhraseSound = ({ audioFile }: Phrase, mayAutoplay = false): (() => void) => {
+/** The sound of the one phrase in view. It stops when the next one comes. */
+export const usePhraseSound = (phrase: Phrase, { mayAutoplay, turn, onFailure }: SoundOptions = {}): PhraseSound => {
   const store = useAppStore()
-  const id = useId()
+  const navigation = useNavigation()
+  const { say, hush } = useSpeaker()
+  const play = (): void => say(phrase, { onFailure })
 
-  const play = useCallback(() => {
-    becomeSpeaker(id)
-    playClip(audioFile, () => store.dispatch(toastShown('audioUnavailable')))
-  }, [audioFile, id, store])
+  const appear = useEffectEvent(() => {
+    const isInView = navigation.isFocused() && AppState.currentState !== 'background'
+    if (mayAutoplay && isInView && store.getState().settings.autoplayAudio) {
+      play()
+    }
+  })
+  useEffect(() => {
+    appear()
+    return hush
+  }, [hush, phrase, turn])
 
-  useFocusEffect(
-    useCallback(() => {
-      if (mayAutoplay && store.getState().settings.autoplayAudio && AppState.currentState !== 'background') {
-        play()
-      }
-      const stop = (): void => {
-        if (speaker === id) {
-          stopClip()
-        }
-      }
-      const background = AppState.addEventListener('change', state => state !== 'active' && stop())
-      return () => {
-        background.remove()
-        stop()
-      }
-    }, [id, mayAutoplay, play, store]),
-  )
-
-  return play
+  return { play, playSlowly: () => say(phrase, { speed: SLOW_SPEED, onFailure }) }
 }

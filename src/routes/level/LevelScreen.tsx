@@ -6,18 +6,18 @@ import Header from '../../components/page/Header'
 import Page from '../../components/page/Page'
 import { formatLabel, labels } from '../../constants/wording'
 import NotFound from '../../features/course/NotFound'
-import { useScreenfulFirst } from '../../hooks/useScreenfulFirst'
 import { findLevel } from '../../models/courseIndex'
 import { useAppSelector } from '../../store/hooks'
+import { selectNextUnitIn } from '../../store/today'
 import UnitRow from './components/UnitRow'
 
 const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level'>): ReactElement => {
   const found = useAppSelector(state => findLevel(state.course, params.level))
-  const units = useScreenfulFirst(found?.units)
+  const next = useAppSelector(state => selectNextUnitIn(state, params.level))
   if (!found) {
     return <NotFound />
   }
-  const { level, phrases } = found
+  const { level, units, phrases } = found
   return (
     <Page
       header={
@@ -37,7 +37,12 @@ const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level
       }
     >
       {units.map(unit => (
-        <UnitRow key={unit.unit} unit={unit} onPress={() => navigation.navigate('Unit', { level, unit: unit.unit })} />
+        <UnitRow
+          key={unit.unit}
+          unit={unit}
+          isNext={unit === next}
+          onPress={() => navigation.navigate('Unit', { level, unit: unit.unit })}
+        />
       ))}
     </Page>
   )

@@ -1,46 +1,37 @@
 import type { ReactElement } from 'react'
-import styled from 'styled-components/native'
 
-import type { CourseScreenProps } from '../../@types/routes'
+import type { LookupScreenProps } from '../../@types/routes'
 import Header from '../../components/page/Header'
 import Page from '../../components/page/Page'
-import { Panel, Spread } from '../../components/page/layout'
-import { Hanzi } from '../../components/text/Hanzi'
-import { Pinyin, SectionTitle } from '../../components/text/Latin'
+import { SectionTitle } from '../../components/text/Latin'
 import { labels } from '../../constants/wording'
 import NotFound from '../../features/course/NotFound'
 import { placeName } from '../../features/course/names'
-import WordMeaning from '../../features/phrase/WordMeaning'
-import { fromNumbered } from '../../models/pinyin'
+import PatternRow from '../../features/phrase/PatternRow'
+import { patternsOf } from '../../models/courseIndex'
 import { wordsOf } from '../../models/words'
 import { useAppSelector } from '../../store/hooks'
 import { selectCourse } from '../../store/selectors'
 import PhraseOverview from './components/PhraseOverview'
+import WordRow from './components/WordRow'
 
-const Headword = styled(Spread)`
-  justify-content: flex-start;
-`
-
-const PhraseScreen = ({ navigation, route: { params } }: CourseScreenProps<'Phrase'>): ReactElement => {
-  const { phrasesById, dictionary } = useAppSelector(selectCourse)
-  const phrase = phrasesById.get(params.id)
+const PhraseScreen = ({ navigation, route: { params } }: LookupScreenProps<'Phrase'>): ReactElement => {
+  const course = useAppSelector(selectCourse)
+  const phrase = course.phrasesById.get(params.id)
   if (!phrase) {
     return <NotFound />
   }
+  const [words, patterns] = [wordsOf(phrase, course.dictionary), patternsOf(course, phrase)]
   return (
     <Page header={<Header title={labels.phrase.title} subtitle={placeName(phrase)} onBack={navigation.goBack} />}>
-      <PhraseOverview phrase={phrase} />
+      <PhraseOverview phrase={phrase} words={words} />
+      {patterns.length > 0 && <SectionTitle>{labels.phrase.pattern}</SectionTitle>}
+      {patterns.map(pattern => (
+        <PatternRow key={pattern.id} withNote pattern={pattern} />
+      ))}
       <SectionTitle>{labels.phrase.breakdown}</SectionTitle>
-      {wordsOf(phrase, dictionary).map(word => (
-        <Panel key={word.start} testID='word' $gap='xxs'>
-          <Headword>
-            <Hanzi $size='tile'>{word.segment}</Hanzi>
-            <Pinyin>
-              {word.entry ? fromNumbered(word.entry.pinyinNumbered) : word.syllables.map(({ text }) => text).join('')}
-            </Pinyin>
-          </Headword>
-          <WordMeaning word={word} />
-        </Panel>
+      {words.map(word => (
+        <WordRow key={word.start} word={word} />
       ))}
     </Page>
   )

@@ -17,7 +17,7 @@ const SCREENS_KEPT = 5
 const ProgressScreen = (): ReactElement => {
   const attempts = useAppSelector(state => state.attempts)
   return (
-    <Page isList header={<Header title={labels.tabs.progress} />}>
+    <Page ownScroll header={<Header title={labels.tabs.progress} />}>
       <FlatList
         {...PAGE_SCROLL}
         data={[...attempts].reverse()}

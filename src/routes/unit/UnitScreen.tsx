@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useCallback } from 'react'
 
 import type { CourseScreenProps } from '../../@types/routes'
@@ -7,50 +7,48 @@ import ButtonRow from '../../components/controls/ButtonRow'
 import Header from '../../components/page/Header'
 import Page from '../../components/page/Page'
 import { labels } from '../../constants/wording'
-import NotFound from '../../features/course/NotFound'
+import WithUnit from '../../features/course/WithUnit'
 import { placeName } from '../../features/course/names'
-import { useScreenfulFirst } from '../../hooks/useScreenfulFirst'
-import { findUnit, unitKey } from '../../models/courseIndex'
+import PhraseList from '../../features/phrase/PhraseList'
+import type { CourseUnit } from '../../models/courseIndex'
+import { unstudiedIn } from '../../models/newPhrases'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { unitOpened } from '../../store/settings'
-import PhraseRow from './components/PhraseRow'
 
-const UnitScreen = ({ navigation, route: { params } }: CourseScreenProps<'Unit'>): ReactElement => {
-  const unit = useAppSelector(state => findUnit(state.course, params))
-  const phrases = useScreenfulFirst(unit?.phrases)
+const UnitPage = ({ unit }: { unit: CourseUnit }): ReactElement => {
+  const navigation = useNavigation()
   const dispatch = useAppDispatch()
+  const hasNewPhrases = useAppSelector(state => unstudiedIn(unit, state.progress).length > 0)
   useFocusEffect(
     useCallback(() => {
-      if (unit) {
-        dispatch(unitOpened(unit))
-      }
+      dispatch(unitOpened(unit))
     }, [dispatch, unit]),
   )
-  if (!unit) {
-    return <NotFound />
-  }
 
-  const start = (activity: 'Flashcards' | 'FillIn' | 'Quiz'): void =>
+  const start = (activity: 'Flashcards' | 'Learn' | 'FillIn' | 'Quiz'): void =>
     navigation.navigate(activity, { level: unit.level, unit: unit.unit })
   return (
     <Page
-      scrollKey={unitKey(unit)}
+      ownScroll
       header={<Header title={unit.title} subtitle={placeName(unit)} onBack={navigation.goBack} />}
       footer={
         <>
           <Button label={labels.unit.flashcards} onPress={() => start('Flashcards')} />
-          <ButtonRow>
+          <ButtonRow fitted>
+            {hasNewPhrases && <Button look='outline' label={labels.unit.learn} onPress={() => start('Learn')} />}
             <Button look='outline' label={labels.unit.fillIn} onPress={() => start('FillIn')} />
             <Button look='outline' label={labels.unit.quiz} onPress={() => start('Quiz')} />
           </ButtonRow>
         </>
       }
     >
-      {phrases.map(phrase => (
-        <PhraseRow key={phrase.id} phrase={phrase} onPress={() => navigation.navigate('Phrase', { id: phrase.id })} />
-      ))}
+      <PhraseList entries={unit.phrases.map(phrase => ({ phrase }))} initialNumToRender={unit.phrases.length} />
     </Page>
   )
 }
+
+const UnitScreen = ({ route }: CourseScreenProps<'Unit'>): ReactElement => (
+  <WithUnit place={route.params}>{unit => <UnitPage unit={unit} />}</WithUnit>
+)
 
 export default UnitScreen

@@ -1,36 +1,42 @@
 import range from 'lodash/range'
 
-import { FORMAT, HEAD_KEY, PAGE_SIZE, type SavedState, rowKey } from './format'
+import { PAGE_SIZE, type SavedState, rowKey } from './format'
 
 /** A null value removes the row. */
 export type RowChange = [key: string, value: string | null]
 
-export const headRow = ({ generation, settings }: SavedState): RowChange => [
-  HEAD_KEY,
-  JSON.stringify({ format: FORMAT, generation, settings }),
-]
-
-const changedUnits = (before: SavedState, { generation, progress }: SavedState): RowChange[] =>
-  Object.keys({ ...before.progress, ...progress })
-    .filter(unit => progress[unit] !== before.progress[unit])
-    .map(unit => {
-      const records = progress[unit]
-      return [rowKey(generation, 'progress', unit), records ? JSON.stringify(Object.values(records)) : null]
-    })
-
-// Within a generation these lists only grow.
-const changedPages = (table: 'attempts' | 'rounds', before: SavedState, after: SavedState): RowChange[] =>
-  before[table].length === after[table].length
+const changedNames = <Row>(before: Record<string, Row>, after: Record<string, Row>): string[] =>
+  before === after
     ? []
-    : range(Math.floor(before[table].length / PAGE_SIZE), Math.ceil(after[table].length / PAGE_SIZE)).map(page => [
-        rowKey(after.generation, table, page),
-        JSON.stringify(after[table].slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)),
-      ])
+    : [
+        ...Object.keys(after).filter(name => before[name] !== after[name]),
+        ...Object.keys(before).filter(name => !(name in after)),
+      ]
 
-/** The rows that differ between two states of one generation. */
+const changedGroups = (table: 'progress' | 'days', before: SavedState, after: SavedState): RowChange[] =>
+  changedNames<object>(before[table], after[table]).map(name => {
+    const group = after[table][name]
+    return [rowKey(after.generation, table, name), group ? JSON.stringify(Object.values(group)) : null]
+  })
+
+const changedPages = (table: 'attempts' | 'rounds', before: SavedState, after: SavedState): RowChange[] => {
+  const length = before[table] === after[table] ? 0 : Math.max(before[table].length, after[table].length)
+  return range(Math.ceil(length / PAGE_SIZE)).flatMap((page): RowChange[] => {
+    const pageOf = (state: SavedState): object[] => state[table].slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)
+    const [was, is] = [pageOf(before), pageOf(after)]
+    const isSame = was.length === is.length && is.every((entry, index) => entry === was[index])
+    return isSame ? [] : [[rowKey(after.generation, table, page), is.length > 0 ? JSON.stringify(is) : null]]
+  })
+}
+
+/** The rows of `after`, its head aside, that differ from `before`. */
 export const changedRows = (before: SavedState, after: SavedState): RowChange[] => [
-  ...(before.settings === after.settings ? [] : [headRow(after)]),
-  ...changedUnits(before, after),
+  ...changedGroups('progress', before, after),
+  ...changedGroups('days', before, after),
   ...changedPages('attempts', before, after),
   ...changedPages('rounds', before, after),
+  ...changedNames(before.setAside, after.setAside).map((name): RowChange => [
+    rowKey(after.generation, 'setAside', name),
+    after.setAside[name] ?? null,
+  ]),
 ]

@@ -1,62 +1,119 @@
-import keyBy from 'lodash/keyBy'
+import sortBy from 'lodash/sortBy'
+import uniq from 'lodash/uniq'
 import * as v from 'valibot'
 
+import { recordSchema } from '../../models/boxes'
 import { unitKeyOfId } from '../../models/courseIndex'
-import type { KeyValueStorage } from '../../services/storage'
-import type { ProgressState } from '../progress'
-import {
-  HEAD_KEY,
-  KEY_PREFIX,
-  PAGE_SIZE,
-  type SavedState,
-  type Table,
-  attemptsSchema,
-  headSchema,
-  recordsSchema,
-  roundsSchema,
-  rowKey,
-} from './format'
+import { dayEntrySchema, monthOf } from '../../models/dayLog'
+import { type LearnerData, NO_DATA, dayLogOf, progressOf } from '../../models/learnerData'
+import { mergeData } from '../../models/merge'
+import { packedAttemptSchema } from '../../models/packedAttempt'
+import { roundSchema } from '../../models/quiz'
+import { HEAD_KEY, KEY_PREFIX, PAGE_SIZE, type Table, checksumOf, rowKey } from './format'
+import { parseJson, readHead } from './readHead'
 
-/** Undefined on a fresh install. Rejects unless every row is whole and of this format. */
-export const readRows = async (storage: KeyValueStorage): Promise<SavedState | undefined> => {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX))
-  if (keys.length === 0) {
-    return undefined
-  }
-  const readRow = async <Row>(key: string, schema: v.GenericSchema<Row>): Promise<Row> =>
-    v.parse(schema, JSON.parse((await storage.getItem(key)) ?? 'null'))
+export type Rows = Map<string, string>
 
-  const { generation, settings } = await readRow(HEAD_KEY, headSchema)
-  const rowNames = (table: Table): string[] => {
+/** What could not be read. `name` is the row's: a unit, a month or a page. */
+export type Damage = { part: Exclude<Table, 'setAside'> | 'settings' | 'head'; name?: string }
+
+export type Reading = {
+  data: LearnerData
+  /** The generation that the head names, if it can be believed. */
+  generation: string | undefined
+  damage: Damage[]
+  /** A head from 1.0.0 names none of the rows: it is damaged, or a reset was cut off. */
+  mayBeReset: boolean
+}
+
+type Report = (damage: Damage, key?: string) => void
+
+const readGeneration = (rows: Rows, generation: string, report: Report): LearnerData => {
+  const namesIn = (table: Table): string[] => {
     const prefix = rowKey(generation, table, '')
-    return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length))
+    return [...rows.keys()].filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length))
   }
 
-  const readProgress = async (): Promise<ProgressState> => {
-    const units = rowNames('progress').map(async unit => {
-      const inThisUnit = v.pipe(
-        recordsSchema,
-        v.everyItem(record => unitKeyOfId(record.phraseId) === unit),
-      )
-      return [unit, keyBy(await readRow(rowKey(generation, 'progress', unit), inThisUnit), 'phraseId')] as const
-    })
-    return Object.fromEntries(await Promise.all(units))
+  const readRow = <Entry>(
+    part: Damage['part'] & Table,
+    name: string,
+    schema: v.GenericSchema<Entry>,
+    belongs?: (entry: Entry) => boolean,
+  ): Entry[] => {
+    const key = rowKey(generation, part, name)
+    const json = parseJson(rows.get(key) ?? '')
+    const all: unknown[] = Array.isArray(json) ? json : [undefined]
+    const sound = all.filter((entry): entry is Entry => v.is(schema, entry) && belongs?.(entry) !== false)
+    if (sound.length < all.length) {
+      report({ part, name }, key)
+    }
+    return sound
   }
 
-  // Read by number, and full but for the last, so that a gap fails the read and is not written over.
-  const readPages = async <Entry>(table: Table, schema: v.GenericSchema<Entry[]>): Promise<Entry[]> => {
-    const pages = rowNames(table).map((_, page, all) => {
-      const size =
-        page < all.length - 1 ? v.length<Entry[], number>(PAGE_SIZE) : v.maxLength<Entry[], number>(PAGE_SIZE)
-      return readRow(rowKey(generation, table, page), v.pipe(schema, size))
-    })
-    return (await Promise.all(pages)).flat()
+  const readPages = <Entry>(part: 'attempts' | 'rounds', schema: v.GenericSchema<Entry>): Entry[] => {
+    const names = sortBy(namesIn(part), Number)
+    const pages = names.map(name => readRow(part, name, schema))
+    const isInPlace = (page: Entry[], index: number): boolean =>
+      names[index] === String(index) &&
+      (index === pages.length - 1 ? page.length <= PAGE_SIZE : page.length === PAGE_SIZE)
+    if (!pages.every(isInPlace)) {
+      report({ part })
+    }
+    return pages.flat()
   }
 
-  const [progress, attempts, rounds] = await Promise.all([
-    readProgress(),
-    readPages('attempts', attemptsSchema),
-    readPages('rounds', roundsSchema),
-  ])
-  return { generation, settings, progress, attempts, rounds }
+  return {
+    ...NO_DATA,
+    progress: progressOf(
+      namesIn('progress').flatMap(unit =>
+        readRow('progress', unit, recordSchema, record => unitKeyOfId(record.phraseId) === unit),
+      ),
+    ),
+    days: dayLogOf(
+      namesIn('days').flatMap(month => readRow('days', month, dayEntrySchema, entry => monthOf(entry.day) === month)),
+    ),
+    attempts: readPages('attempts', packedAttemptSchema),
+    rounds: readPages('rounds', roundSchema),
+    setAside: Object.fromEntries(
+      namesIn('setAside').map(name => [name, rows.get(rowKey(generation, 'setAside', name)) ?? '']),
+    ),
+  }
+}
+
+/** Takes everything that is whole, and sets aside each row that is not. Throws only on a newer format. */
+export const readRows = (rows: Rows): Reading => {
+  const damage: Damage[] = []
+  const setAside: LearnerData['setAside'] = {}
+  const report: Report = (found, key = '') => {
+    const text = rows.get(key)
+    damage.push(found)
+    if (text !== undefined) {
+      setAside[[found.part, found.name, checksumOf(text)].filter(Boolean).join('-')] = text
+    }
+  }
+
+  const head = readHead(rows.get(HEAD_KEY))
+  const keys = [...rows.keys()].filter(key => key !== HEAD_KEY)
+  const found = uniq(keys.map(key => key.slice(KEY_PREFIX.length).split('/', 1).join('')))
+  const mayBeReset =
+    head.generation !== undefined && !head.hasChecksum && found.length > 0 && !found.includes(head.generation)
+  const generation = mayBeReset ? undefined : head.generation
+  if (rows.size > 0 && generation === undefined) {
+    report({ part: 'head' }, HEAD_KEY)
+  }
+  if (rows.size > 0 && !head.areSettingsWhole) {
+    report({ part: 'settings' }, generation === undefined ? undefined : HEAD_KEY)
+  }
+
+  // Without a head to say which rows are in use, all of them are.
+  const [first = NO_DATA, ...others] = (generation === undefined ? found : [generation]).map(name =>
+    readGeneration(rows, name, report),
+  )
+  const data = others.reduce(mergeData, first)
+  return {
+    data: { ...data, settings: head.settings, setAside: { ...data.setAside, ...setAside } },
+    generation,
+    damage,
+    mayBeReset,
+  }
 }

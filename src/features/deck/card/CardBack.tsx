@@ -1,84 +1,73 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
 import styled from 'styled-components/native'
 
-import { heroSize } from '../../../components/text/Hanzi'
-import { Caption, Lead } from '../../../components/text/Latin'
-import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
+import { Stack } from '../../../components/page/layout'
+import { Body, Caption, Lead } from '../../../components/text/Latin'
+import { SPACE } from '../../../constants/theme/spacings'
 import { labels } from '../../../constants/wording'
 import { useAnnouncement } from '../../../hooks/useAnnouncement'
 import type { Phrase } from '../../../models/course'
+import { patternsOf } from '../../../models/courseIndex'
 import { wordsOf } from '../../../models/words'
 import { useAppSelector } from '../../../store/hooks'
 import { selectCourse } from '../../../store/selectors'
-import PlayButton from '../../phrase/PlayButton'
-import WordMeaning from '../../phrase/WordMeaning'
-import CardWord from './CardWord'
-import { FaceMiddle, face } from './Face'
+import RubyPhrase from '../../phrase/RubyPhrase'
+import type { CardLayout } from '../rules/cardLayout'
+import FirstHint from './FirstHint'
+import Gloss from './Gloss'
+import NewWords from './NewWords'
+import PatternNote from './PatternNote'
 
-const LONGEST_AT_FULL_SIZE = 7
-
-const Back = styled.View`
-  ${face}
-`
-
-const Words = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  justify-content: center;
-  row-gap: ${SPACE.md}px;
-`
-
-// Keeps its height, so that the words do not move under the finger.
-const Gloss = styled.View<{ $open: boolean }>`
-  min-height: ${SIZE.play + SPACE.md}px;
-  padding: ${SPACE.xs}px;
-  justify-content: center;
-  border-radius: ${RADIUS.card}px;
-  background-color: ${({ theme, $open }) => ($open ? theme.colors.highlightSoft : 'transparent')};
+const Below = styled(Stack)`
+  padding-top: ${SPACE.xs}px;
 `
 
 type CardBackProps = {
   phrase: Phrase
+  layout: CardLayout
   tag: ReactNode
-  note: string | undefined
-  isDragged: boolean
-  onPlay: () => void
+  isTaught: boolean
+  /** The index of the word whose gloss is open. */
+  openWord: number | undefined
+  onOpenWord: (index: number | undefined) => void
+  /** Hears how far down the gloss reaches. */
+  onGlossPlaced: (bottom: number) => void
 }
 
-const CardBack = ({ phrase, tag, note, isDragged, onPlay }: CardBackProps): ReactElement => {
-  const { dictionary } = useAppSelector(selectCourse)
-  const [selectedStart, setSelectedStart] = useState<number>()
-  const words = wordsOf(phrase, dictionary)
-  const selected = words.find(word => word.start === selectedStart)
+const CardBack = (props: CardBackProps): ReactElement => {
+  const { phrase, layout, tag, isTaught, openWord, onOpenWord, onGlossPlaced } = props
+  const course = useAppSelector(selectCourse)
+  const words = wordsOf(phrase, course.dictionary)
+  const selected = words[openWord ?? -1] ?? null
+  const English = layout.isTight ? Body : Lead
   useAnnouncement(phrase.english)
-  useAnnouncement(selected && (selected.entry?.glosses.join('; ') ?? labels.word.noGloss))
 
   return (
-    <Back testID='card'>
-      {tag}
-      <FaceMiddle $gap='md'>
-        <Words>
-          {words.map(word => (
-            <CardWord
-              key={word.start}
-              word={word}
-              size={phrase.hanzi.length <= LONGEST_AT_FULL_SIZE ? heroSize(phrase.hanzi) : 'word'}
-              selected={word === selected}
-              onPress={() => isDragged || setSelectedStart(word === selected ? undefined : word.start)}
-            />
-          ))}
-        </Words>
-        <Lead testID='card-english' $centered>
-          {phrase.english}
-        </Lead>
-        <Gloss $open={selected !== undefined} role='status'>
-          {selected ? <WordMeaning centered word={selected} /> : <Caption $centered>{labels.deck.tapWord}</Caption>}
-          {selected && !selected.entry && <Caption $centered>{labels.word.noGloss}</Caption>}
-        </Gloss>
-      </FaceMiddle>
-      <PlayButton onPress={() => isDragged || onPlay()} />
-      <Caption $centered>{note ?? '\u00A0'}</Caption>
-    </Back>
+    <>
+      {!layout.isTight && tag}
+      <View style={{ paddingTop: layout.back.top, paddingBottom: layout.isTight ? SPACE.xxs : SPACE.xs }}>
+        <RubyPhrase
+          {...layout.back}
+          words={words}
+          selected={selected}
+          onPress={word => onOpenWord(word === selected ? undefined : words.indexOf(word))}
+        />
+      </View>
+      <English testID='card-english' $centered>
+        {phrase.english}
+      </English>
+      {selected && <Gloss key={openWord} word={selected} onPlaced={onGlossPlaced} />}
+      <Below>
+        {!selected && <Caption $centered>{labels.deck.tapWord}</Caption>}
+        <NewWords words={words.filter((_, index) => phrase.newWords.includes(index))} />
+        {patternsOf(course, phrase).map(pattern => (
+          <PatternNote key={pattern.id} pattern={pattern} startsOpen={isTaught} />
+        ))}
+        {layout.isTight && tag}
+        {isTaught && <FirstHint isTaught />}
+      </Below>
+    </>
   )
 }
 

@@ -1,37 +1,69 @@
+import Ear from 'lucide-static/icons/ear.svg'
 import type { ReactElement, ReactNode } from 'react'
 import styled from 'styled-components/native'
 
-import { Caption } from '../../../components/text/Latin'
+import Touchable from '../../../components/controls/Touchable'
+import { Stack } from '../../../components/page/layout'
+import Clauses from '../../../components/text/Clauses'
+import { CHINESE } from '../../../components/text/Hanzi'
+import Icon from '../../../components/text/Icon'
+import { Caption, Lead } from '../../../components/text/Latin'
+import { SIZE } from '../../../constants/theme/spacings'
 import { labels } from '../../../constants/wording'
-import type { Phrase } from '../../../models/course'
-import PhraseText from '../../phrase/PhraseText'
-import PlayButton from '../../phrase/PlayButton'
-import { FaceMiddle, face } from './Face'
+import { heroCharacters } from '../../phrase/RubyPhrase'
+import { type RubySizes, rubyLineHeight } from '../../phrase/rubyMetrics'
+import type { FaceLayout } from '../rules/cardLayout'
+import FirstHint from './FirstHint'
 
-const Front = styled.Pressable`
-  ${face}
-`
-
-// Stands in for the back's English and gloss, so that the characters stay put through the flip.
-const Balance = styled.View`
+const Front = styled(Touchable)`
   flex-grow: 1;
-  max-height: 112px;
 `
 
-type CardFrontProps = { phrase: Phrase; tag: ReactNode; onFlip: () => void; onPlay: () => void }
+// Each line stands where the back has it, under the space that its pinyin will take.
+const Characters = styled.Text.attrs({ ...CHINESE, allowFontScaling: false })<{ $sizes: RubySizes }>`
+  ${heroCharacters}
+  line-height: ${({ $sizes }) => rubyLineHeight($sizes)}px;
+  top: ${({ $sizes }) => ($sizes.gap + $sizes.pinyinLine) / 2}px;
+`
 
-// Not a button itself, which would hide the play button from screen readers: they use "Show answer".
-const CardFront = ({ phrase, tag, onFlip, onPlay }: CardFrontProps): ReactElement => (
-  <Front testID='card' accessible={false} tabIndex={-1} onPress={onFlip}>
+const Rest = styled(Stack)<{ $middle?: boolean }>`
+  flex-grow: 1;
+  justify-content: ${({ $middle }) => ($middle ? 'center' : 'flex-end')};
+`
+
+type CardFrontProps = { layout: FaceLayout; tag: ReactNode; isHeardOnly: boolean; isMuted: boolean; onFlip: () => void }
+
+// A surface, not a button: keys and screen readers have "Show answer".
+const CardFront = ({
+  layout: { sizes, lines, top },
+  tag,
+  isHeardOnly,
+  isMuted,
+  onFlip,
+}: CardFrontProps): ReactElement => (
+  <Front surface onPress={onFlip}>
     {tag}
-    <FaceMiddle>
-      <PhraseText testID='card-hanzi' phrase={phrase} />
-      <Balance />
-    </FaceMiddle>
-    <PlayButton onPress={onPlay} />
-    <Caption aria-hidden $centered>
-      {labels.deck.tapToFlip}
-    </Caption>
+    {isHeardOnly ? (
+      <Rest $middle $centered>
+        <Icon drawing={Ear} color='learning' size={SIZE.play} />
+        <Lead $centered>{labels.deck.listenPrompt}</Lead>
+      </Rest>
+    ) : (
+      // A lone line ends in a mark that is mostly blank, which would push it off centre.
+      <Characters
+        testID='card-hanzi'
+        $sizes={sizes}
+        style={{ marginTop: top, left: lines.length === 1 ? sizes.hanzi / 4 : 0 }}
+      >
+        <Clauses asLines clauses={lines} />
+      </Characters>
+    )}
+    <Rest>
+      <FirstHint />
+      <Caption aria-hidden $centered>
+        {isMuted ? labels.sound.muted : labels.deck.tapToFlip}
+      </Caption>
+    </Rest>
   </Front>
 )
 

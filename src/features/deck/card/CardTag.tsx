@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react'
-import styled from 'styled-components/native'
 
+import { Row } from '../../../components/page/layout'
 import { Caption } from '../../../components/text/Latin'
-import type { ColorRole } from '../../../constants/theme/colors'
-import { RADIUS, SPACE } from '../../../constants/theme/spacings'
+import Tag from '../../../components/text/Tag'
 import { formatLabel, labels } from '../../../constants/wording'
-import type { Box } from '../../../models/boxes'
+import type { Step } from '../rules/deck'
 
-const Tag = styled.View<{ $fill: ColorRole }>`
-  align-self: flex-start;
-  padding: ${SPACE.xxs}px ${SPACE.sm}px;
-  border-radius: ${RADIUS.pill}px;
-  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
-`
+const UNGRADED = { teach: labels.deck.teach, test: labels.deck.practice, repeat: labels.deck.repeat }
 
-const CardTag = ({ box, graded }: { box: Box; graded: boolean }): ReactElement => {
-  const standing = box === 0 ? labels.deck.new : formatLabel(labels.common.box, { box })
+type CardTagProps = { step: Step; graded: boolean; isFaceUp: boolean }
+
+const CardTag = ({ step: { card, role }, graded, isFaceUp }: CardTagProps): ReactElement => {
+  const box = graded ? (card.record?.box ?? 0) : undefined
+  const standing = box ? formatLabel(labels.common.box, { box }) : labels.deck.new
   return (
-    <Tag $fill={graded && box > 0 ? `box${box}` : 'highlightSoft'}>
-      <Caption $color='text'>{graded ? standing : labels.deck.practice}</Caption>
-    </Tag>
+    <Row $gap='xs'>
+      <Tag label={graded ? standing : UNGRADED[role]} fill={box ? `box${box}` : undefined} />
+      {box === 0 && isFaceUp && <Caption>{labels.deck.newNote}</Caption>}
+    </Row>
   )
 }
 

@@ -1,36 +1,21 @@
 import type { ReactElement } from 'react'
-import { Platform } from 'react-native'
-import styled from 'styled-components/native'
 
-import { Stack } from '../../../components/page/layout'
+import { Note } from '../../../components/page/layout'
 import { Caption } from '../../../components/text/Latin'
-import { color } from '../../../constants/theme'
-import { RADIUS, SPACE } from '../../../constants/theme/spacings'
 import { labels } from '../../../constants/wording'
+import { hasKeyboard } from '../../../services/keyboard'
 import { useAppSelector } from '../../../store/hooks'
-import { selectSchedules } from '../../../store/selectors'
+import { selectStudiedCount } from '../../../store/schedule'
 
 const CARDS_WITH_HINT = 3
-const HAS_KEYBOARD = Platform.OS === 'web' && matchMedia('(hover: hover)').matches
 
-const Hint = styled(Stack)`
-  padding: ${SPACE.sm}px;
-  border-radius: ${RADIUS.card}px;
-  background-color: ${color('highlightSoft')};
-`
-
-const FirstHint = (): ReactElement | false => {
-  const isBeginner = useAppSelector(
-    state => selectSchedules(state).reduce((count, unit) => count + unit.cards.length, 0) < CARDS_WITH_HINT,
+/** Says how a deck works, until the learner has answered a few cards. */
+const FirstHint = ({ isTaught }: { isTaught?: boolean }): ReactElement | false =>
+  useAppSelector(state => selectStudiedCount(state) < CARDS_WITH_HINT) && (
+    <Note>
+      <Caption $color='text'>{isTaught ? labels.deck.teachHint : labels.deck.hint}</Caption>
+      {hasKeyboard && !isTaught && <Caption>{labels.deck.keys}</Caption>}
+    </Note>
   )
-  return (
-    isBeginner && (
-      <Hint>
-        <Caption $color='text'>{labels.deck.hint}</Caption>
-        {HAS_KEYBOARD && <Caption>{labels.deck.keys}</Caption>}
-      </Hint>
-    )
-  )
-}
 
 export default FirstHint

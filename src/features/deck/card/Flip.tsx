@@ -1,31 +1,35 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react'
 import { Animated } from 'react-native'
 
-import { springToRest, throwTo } from '../../../components/page/motion'
+import { springToRest } from '../../../components/page/motion'
+import { prefersReducedMotion } from '../../../services/reducedMotion'
 
-const TURN_AWAY_MS = 80
 const PERSPECTIVE = 1400
 
-type FlipProps = { flipped: boolean; front: ReactNode; back: ReactNode }
+type FlipProps = { turn: unknown; isFaceUp: boolean; children: ReactNode }
 
-/** Mounts one face at a time, as a hidden face would still reach screen readers. They change edge on. */
-const Flip = ({ flipped, front, back }: FlipProps): ReactElement => {
-  const [turn] = useState(() => new Animated.Value(0))
-  const [showsBack, setShowsBack] = useState(flipped)
+/** When a card turns face up, its back swings in from the side. It is already drawn by then, so the swing is smooth. */
+const Flip = ({ turn, isFaceUp, children }: FlipProps): ReactElement => {
+  const [angle] = useState(() => new Animated.Value(0))
+  const [style] = useState(() => ({
+    flex: 1,
+    transform: [
+      { perspective: PERSPECTIVE },
+      { rotateY: angle.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '-80deg'] }) },
+    ],
+  }))
+  const lastFaceDown = useRef<unknown>(undefined)
 
-  useEffect(() => {
-    if (showsBack) {
-      springToRest(turn)
+  useLayoutEffect(() => {
+    const hasTurned = isFaceUp && lastFaceDown.current === turn
+    lastFaceDown.current = isFaceUp ? undefined : turn
+    if (hasTurned && !prefersReducedMotion()) {
+      angle.setValue(1)
+      springToRest(angle)
     }
-    return flipped && !showsBack ? throwTo(turn, 1, TURN_AWAY_MS, () => setShowsBack(true)) : undefined
-  }, [flipped, showsBack, turn])
+  }, [angle, isFaceUp, turn])
 
-  const rotateY = turn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', showsBack ? '-90deg' : '90deg'] })
-  return (
-    <Animated.View style={{ flexGrow: 1, transform: [{ perspective: PERSPECTIVE }, { rotateY }] }}>
-      {showsBack ? back : front}
-    </Animated.View>
-  )
+  return <Animated.View style={style}>{children}</Animated.View>
 }
 
 export default Flip

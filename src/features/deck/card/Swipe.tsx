@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react'
 import { Animated, useWindowDimensions } from 'react-native'
 import { PanGestureHandler, type PanGestureHandlerStateChangeEvent, State } from 'react-native-gesture-handler'
 import styled from 'styled-components/native'
@@ -28,18 +28,36 @@ const Stamp = styled(Animated.View)<{ $knew: boolean }>`
   pointer-events: none;
 `
 
-type SwipeProps = { onSwipe: (knew: boolean) => void; children: (isDragged: boolean) => ReactNode }
+// A browser ends a drag with a click on the word or button under the pointer, which this takes instead.
+const Shield = styled.View`
+  position: absolute;
+  inset: 0;
+`
+
+type SwipeProps = { turn: unknown; enabled: boolean; onSwipe: (knew: boolean) => void; children: ReactNode }
 
 /** Right is "Knew it" and left is "Again". The drag runs on the native driver. */
-const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
+const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement => {
   const { width } = useWindowDimensions()
   const [shift] = useState(() => new Animated.Value(0))
   const [follow] = useState(() => Animated.event([{ nativeEvent: { translationX: shift } }], NATIVE_DRIVER))
   const [isDragged, setIsDragged] = useState(false)
-  const [thrownSide, setThrownSide] = useState(0)
+  const [thrown, setThrown] = useState<{ turn: unknown; side: number }>()
 
   const leave = useEffectEvent((side: number) => throwTo(shift, side * width, LEAVE_MS, () => onSwipe(side > 0)))
-  useEffect(() => (thrownSide === 0 ? undefined : leave(thrownSide)), [thrownSide])
+  useLayoutEffect(() => {
+    if (!thrown || thrown.turn !== turn) {
+      return undefined
+    }
+    const cancel = leave(thrown.side)
+    // The next card takes this one's place, in the middle.
+    return () => {
+      cancel?.()
+      shift.setValue(0)
+      setThrown(undefined)
+      setIsDragged(false)
+    }
+  }, [shift, thrown, turn])
 
   const settle = ({ nativeEvent: { state, translationX, velocityX } }: PanGestureHandlerStateChangeEvent): void => {
     const side = Math.sign(translationX)
@@ -48,10 +66,9 @@ const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
     if (state === State.ACTIVE) {
       setIsDragged(true)
     } else if (state === State.END && distance >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
-      setThrownSide(side)
+      setThrown({ turn, side })
     } else if (state === State.END || state === State.CANCELLED) {
       springToRest(shift)
-      // A browser ends a drag with a click on the word or button under the pointer.
       setTimeout(() => setIsDragged(false), LEAVE_MS)
     }
   }
@@ -73,16 +90,21 @@ const Swipe = ({ onSwipe, children }: SwipeProps): ReactElement => {
 
   return (
     <PanGestureHandler
+      enabled={enabled}
       activeOffsetX={[-START_DISTANCE, START_DISTANCE]}
       failOffsetY={[-2 * START_DISTANCE, 2 * START_DISTANCE]}
       touchAction='pan-y'
       onGestureEvent={follow}
       onHandlerStateChange={settle}
     >
-      <Animated.View style={{ flexGrow: 1, transform: [{ translateX: shift }, { rotate }] }}>
-        {children(isDragged)}
-        {isDragged && stamp(true)}
-        {isDragged && stamp(false)}
+      <Animated.View style={{ flex: 1, transform: [{ translateX: shift }, { rotate }] }}>
+        {children}
+        {isDragged && (
+          <Shield>
+            {stamp(true)}
+            {stamp(false)}
+          </Shield>
+        )}
       </Animated.View>
     </PanGestureHandler>
   )

@@ -1,33 +1,44 @@
-import { type Card, type Deck, type DeckAction, cardInView, createDeck, deckReducer, missedCards } from './deck'
+import type { Card } from '../../../models/schedule'
+import { type Deck, type DeckAction, type DeckKind, createDeck, deckReducer, missedCards, stepInView } from './deck'
 
 /** One sitting: a deck, its summary, and any ungraded second look at its misses. */
 export type Study = { deck: Deck; secondLook: Deck | undefined }
 
-export type StudyAction = DeckAction | { type: 'lookAgain' }
+export type StudyAction = DeckAction | { type: 'lookAgain' } | { type: 'deal'; study: Study }
 
-export const startStudy = (cards: Card[], graded = true): Study => ({
-  deck: createDeck(cards, graded),
+export const startStudy = (kind: DeckKind, cards: Card[]): Study => ({
+  deck: createDeck(kind, cards),
   secondLook: undefined,
 })
 
+export const isEmpty = ({ deck }: Study): boolean => deck.queue.length + deck.turns.length === 0
+
 /** The deck that actions apply to. At the summary, Undo goes back through a second look first. */
 export const activeDeck = ({ deck, secondLook }: Study): Deck =>
-  secondLook && (cardInView(secondLook) ?? secondLook.turns[0]) ? secondLook : deck
+  secondLook && (stepInView(secondLook) ?? secondLook.turns[0]) ? secondLook : deck
 
-export const isAtSummary = (study: Study): boolean => !cardInView(activeDeck(study))
+export const isAtSummary = (study: Study): boolean => !stepInView(activeDeck(study))
 
-/** The misses that a second look would still hold. */
-export const toLookAgain = ({ deck, secondLook }: Study): Card[] =>
-  secondLook?.queue ?? (deck.graded ? missedCards(deck) : [])
+/** How many misses a second look would still hold. A deck that repeats its misses needs none. */
+export const toLookAgain = ({ deck, secondLook }: Study): number =>
+  secondLook?.queue.length ?? (deck.kind === 'graded' ? missedCards(deck).length : 0)
 
 export const studyReducer = (study: Study, action: StudyAction): Study => {
-  if (action.type === 'lookAgain') {
-    return { ...study, secondLook: { ...createDeck(toLookAgain(study), false), turns: study.secondLook?.turns ?? [] } }
+  const { deck, secondLook } = study
+  if (action.type === 'deal') {
+    return action.study
   }
-  const active = activeDeck(study)
+  if (action.type === 'lookAgain') {
+    const look = secondLook ? deckReducer(secondLook, { type: 'carryOn' }) : createDeck('practice', missedCards(deck))
+    return { deck, secondLook: look }
+  }
+  if (action.type === 'revise') {
+    return { deck: deckReducer(deck, action), secondLook }
+  }
+  const active = action.type === 'carryOn' ? deck : activeDeck(study)
   const changed = deckReducer(active, action)
   if (changed === active) {
     return study
   }
-  return active === study.deck ? { deck: changed, secondLook: undefined } : { ...study, secondLook: changed }
+  return active === deck ? { deck: changed, secondLook: undefined } : { deck, secondLook: changed }
 }

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react'
 
-import { Lead, Pinyin } from '../../../components/text/Latin'
+import { Body, Caption, Lead, Pinyin } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
 import ExerciseBar from '../../../features/exercise/ExerciseBar'
 import ExercisePage from '../../../features/exercise/ExercisePage'
 import TaskPanel from '../../../features/exercise/TaskPanel'
+import { useIsShortScreen } from '../../../features/exercise/useIsShortScreen'
 import { usePhraseSound } from '../../../features/phrase/usePhraseSound'
 import { vibrateForSuccess } from '../../../services/haptics'
-import { roundFinished } from '../../../store/history'
-import { useAppDispatch, useAppSelector } from '../../../store/hooks'
-import { phraseAnswered } from '../../../store/progress'
-import { type Puzzle, type Round, type RoundAction, firstEmptySlot, scoreOf } from '../rules/round'
+import { useAppSelector } from '../../../store/hooks'
+import { type Puzzle, type Round, type RoundAction, firstEmptySlot } from '../rules/round'
 import Sentence from './Sentence'
 import TileBank from './TileBank'
 
@@ -25,20 +24,14 @@ type PuzzlePageProps = {
 const PuzzlePage = ({ round, puzzle, act, onNext, onClose }: PuzzlePageProps): ReactElement => {
   const { phrase, tiles } = puzzle
   const { pinyinHint, haptics } = useAppSelector(state => state.settings)
-  const dispatch = useAppDispatch()
-  const play = usePhraseSound(phrase)
+  const isShort = useIsShortScreen()
+  const [English, Hint] = isShort ? [Body, Caption] : [Lead, Pinyin]
+  const { play } = usePhraseSound(phrase)
   const verdict = round.verdicts[round.index]
   const isChecked = verdict !== undefined
 
   const check = (): void => {
-    const checked = act({ type: 'check' })
-    const right = checked?.verdicts.at(-1)
-    if (checked) {
-      dispatch(phraseAnswered(phrase.id, right === true))
-    }
-    if (checked?.verdicts.length === round.phrases.length) {
-      dispatch(roundFinished({ level: phrase.level, unit: phrase.unit, ...scoreOf(checked) }))
-    }
+    const right = act({ type: 'check' })?.verdicts.at(-1)
     if (right) {
       play()
     }
@@ -50,7 +43,12 @@ const PuzzlePage = ({ round, puzzle, act, onNext, onClose }: PuzzlePageProps): R
   return (
     <ExercisePage
       header={
-        <ExerciseBar title={labels.unit.fillIn} done={round.index} total={round.phrases.length} onClose={onClose} />
+        <ExerciseBar
+          title={labels.unit.fillIn}
+          current={round.index + 1}
+          total={round.phrases.length}
+          onClose={onClose}
+        />
       }
       phrase={phrase}
       right={verdict}
@@ -59,16 +57,26 @@ const PuzzlePage = ({ round, puzzle, act, onNext, onClose }: PuzzlePageProps): R
           ? { label: labels.common.next, onPress: onNext }
           : { label: labels.fillIn.check, disabled: firstEmptySlot(round) >= 0, onPress: check }
       }
+      input={<TileBank tiles={tiles} placed={round.slots} onPlace={tile => act({ type: 'place', tile })} />}
       onPlay={play}
     >
       <TaskPanel grows task={labels.fillIn.task}>
-        <Lead testID='prompt' $centered>
+        <English testID='prompt' $centered>
           {phrase.english}
-        </Lead>
-        {pinyinHint && !isChecked && <Pinyin $centered>{phrase.pinyin}</Pinyin>}
-        <Sentence round={round} puzzle={puzzle} isChecked={isChecked} onLift={slot => act({ type: 'lift', slot })} />
+        </English>
+        {pinyinHint && !isChecked && (
+          <Hint $color='highlight' $centered>
+            {phrase.pinyin}
+          </Hint>
+        )}
+        <Sentence
+          round={round}
+          puzzle={puzzle}
+          isChecked={isChecked}
+          size={isShort ? 'tile' : 'word'}
+          onLift={slot => act({ type: 'lift', slot })}
+        />
       </TaskPanel>
-      {!isChecked && <TileBank tiles={tiles} placed={round.slots} onPlace={tile => act({ type: 'place', tile })} />}
     </ExercisePage>
   )
 }

@@ -1,22 +1,27 @@
 import range from 'lodash/range'
+import sumBy from 'lodash/sumBy'
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
+import { usePanelWidth } from '../../../components/page/frame'
 import { Stack } from '../../../components/page/layout'
-import { Hanzi } from '../../../components/text/Hanzi'
-import { SPACE } from '../../../constants/theme/spacings'
+import { Hanzi, type HanziSize, hanziWidth } from '../../../components/text/Hanzi'
+import { SIZE, SPACE } from '../../../constants/theme/spacings'
 import { formatLabel, labels } from '../../../constants/wording'
-import { writtenWords } from '../../../models/words'
+import { breakLines } from '../../../features/phrase/lineBreaks'
+import { useTextScale } from '../../../hooks/useTextScale'
+import { type WrittenWord, writtenWords } from '../../../models/words'
 import { type Puzzle, type Round, firstEmptySlot, isSlotRight, placedIn } from '../rules/round'
 import Square from './Square'
+
+const GAP = 2
 
 const Line = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
   align-items: flex-start;
   justify-content: center;
-  row-gap: ${SPACE.xs}px;
-  column-gap: 2px;
+  column-gap: ${GAP}px;
 `
 
 // Level with the character in a blank.
@@ -24,17 +29,15 @@ const Given = styled(Hanzi)`
   padding-top: 3px;
 `
 
-const Cluster = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  flex-shrink: 1;
-  align-items: flex-start;
-  column-gap: 2px;
-`
+type SentenceProps = {
+  round: Round
+  puzzle: Puzzle
+  isChecked: boolean
+  size: HanziSize
+  onLift: (slot: number) => void
+}
 
-type SentenceProps = { round: Round; puzzle: Puzzle; isChecked: boolean; onLift: (slot: number) => void }
-
-const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: SentenceProps): ReactElement => {
+const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, size, onLift }: SentenceProps): ReactElement => {
   const blank = (slot: number, missing: string): ReactElement => {
     const character = placedIn(round, slot)
     const isWrong = isChecked && !isSlotRight(round, slot)
@@ -53,12 +56,12 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
           disabled={isChecked}
           onPress={() => onLift(slot)}
         >
-          <Hanzi $size='word' $color={isChecked ? mark : 'text'}>
+          <Hanzi $size={size} $color={isChecked ? mark : 'text'}>
             {character}
           </Hanzi>
         </Square>
         {isWrong && (
-          <Hanzi $size='word' $color='right'>
+          <Hanzi $size={size} $color='right'>
             {missing}
           </Hanzi>
         )}
@@ -66,22 +69,32 @@ const Sentence = ({ round, puzzle: { phrase, blanks }, isChecked, onLift }: Sent
     )
   }
 
+  const characterWidth = hanziWidth(size, useTextScale())
+  const widthOf = ({ start, hanzi }: WrittenWord): number =>
+    sumBy(
+      range(start, start + hanzi.length),
+      index => GAP + (blanks.includes(index) ? SIZE.leastTarget : characterWidth),
+    )
+  const lines = breakLines(writtenWords(phrase), widthOf, usePanelWidth('wide'))
+
   return (
-    <Line testID='sentence'>
-      {writtenWords(phrase).map(({ start, hanzi }) => (
-        <Cluster key={start}>
-          {range(start, start + hanzi.length).map(index =>
-            blanks.includes(index) ? (
-              blank(blanks.indexOf(index), phrase.hanzi.charAt(index))
-            ) : (
-              <Given key={index} $size='word'>
-                {phrase.hanzi.charAt(index)}
-              </Given>
-            ),
-          )}
-        </Cluster>
+    <Stack testID='sentence' $gap='xxs'>
+      {lines.map(line => (
+        <Line key={line[0]?.start}>
+          {line
+            .flatMap(({ start, hanzi }) => range(start, start + hanzi.length))
+            .map(index =>
+              blanks.includes(index) ? (
+                blank(blanks.indexOf(index), phrase.hanzi.charAt(index))
+              ) : (
+                <Given key={index} $size={size}>
+                  {phrase.hanzi.charAt(index)}
+                </Given>
+              ),
+            )}
+        </Line>
       ))}
-    </Line>
+    </Stack>
   )
 }
 

@@ -2,12 +2,11 @@ import styled from 'styled-components/native'
 
 import Touchable from '../../../components/controls/Touchable'
 import type { ColorRole } from '../../../constants/theme/colors'
-import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
+import { RADIUS, SIZE } from '../../../constants/theme/spacings'
 
-const Square = styled(Touchable)<{ $fill: ColorRole; $line: ColorRole }>`
-  min-width: ${SIZE.target}px;
-  min-height: ${SIZE.target}px;
-  padding: 0 ${SPACE.xxs}px;
+const Square = styled(Touchable).attrs({ rapid: true })<{ $fill: ColorRole; $line: ColorRole }>`
+  min-width: ${SIZE.leastTarget}px;
+  min-height: ${SIZE.leastTarget}px;
   align-items: center;
   justify-content: center;
   border-radius: ${RADIUS.small}px;

@@ -5,15 +5,13 @@ import Button from '../../../components/controls/Button'
 import ButtonRow from '../../../components/controls/ButtonRow'
 import { formatLabel, labels } from '../../../constants/wording'
 import { placeName } from '../../../features/course/names'
-import { useCourseNavigation } from '../../../features/course/useCourseNavigation'
+import type { UnitRef } from '../../../models/course'
 import { useAppSelector } from '../../../store/hooks'
-import { selectDueCount, selectLastUnit } from '../../../store/selectors'
+import { selectDueCount } from '../../../store/schedule'
+import { selectLastUnit } from '../../../store/selectors'
 
-const FIRST_UNIT = { level: 1, unit: 1 }
-
-const HomeActions = (): ReactElement => {
+const HomeActions = ({ onContinue }: { onContinue: (unit: UnitRef) => void }): ReactElement => {
   const navigation = useNavigation()
-  const { openUnit } = useCourseNavigation()
   const dueCount = useAppSelector(selectDueCount)
   const lastUnit = useAppSelector(selectLastUnit)
 
@@ -21,17 +19,19 @@ const HomeActions = (): ReactElement => {
     <ButtonRow>
       <Button
         testID='review-due'
-        look={dueCount > 0 ? 'primary' : 'outline'}
+        look='quiet'
         label={labels.home.reviewDue}
         detail={formatLabel(labels.common.phrases, { count: dueCount })}
         onPress={() => navigation.navigate('Tabs', { screen: 'Review' })}
       />
-      <Button
-        look={dueCount > 0 ? 'outline' : 'primary'}
-        label={lastUnit ? labels.home.continue : labels.home.start}
-        detail={lastUnit ? placeName(lastUnit) : labels.home.startDetail}
-        onPress={() => openUnit(lastUnit ?? FIRST_UNIT)}
-      />
+      {lastUnit && (
+        <Button
+          look='quiet'
+          label={labels.home.continue}
+          detail={placeName(lastUnit)}
+          onPress={() => onContinue(lastUnit)}
+        />
+      )}
     </ButtonRow>
   )
 }

@@ -1,28 +1,55 @@
+import Search from 'lucide-static/icons/search.svg'
 import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import Mark from '../../../../assets/images/mark.svg'
+import Touchable from '../../../components/controls/Touchable'
 import TopBar from '../../../components/page/TopBar'
-import { Stretch, Row } from '../../../components/page/layout'
-import { Caption, Heading } from '../../../components/text/Latin'
-import { SIZE, SPACE } from '../../../constants/theme/spacings'
-import { labels } from '../../../constants/wording'
+import { Row, Stretch } from '../../../components/page/layout'
+import Icon from '../../../components/text/Icon'
+import { ButtonDetail, Heading, Link } from '../../../components/text/Latin'
+import { color } from '../../../constants/theme'
+import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
+import { formatLabel, labels } from '../../../constants/wording'
+import { useOfflineStatus } from '../hooks/useOfflineStatus'
 
 const Brand = styled(Row)`
   flex: 1;
-  padding: ${SPACE.sm}px;
+  gap: ${SPACE.xs}px;
+  padding: ${SPACE.xs}px ${SPACE.sm}px;
 `
 
-const HomeHeader = (): ReactElement => (
+const Find = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACE.xxs}px;
+  min-height: ${SIZE.leastTarget}px;
+  padding: 0 ${SPACE.sm}px;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${color('bandSelected')};
+`
+
+const Subtitle = (): ReactElement => {
+  const { copy, percent } = useOfflineStatus()
+  return (
+    <ButtonDetail $color='onBandMuted'>
+      {copy ? formatLabel(labels.offline[copy], { percent }) : labels.home.welcome}
+    </ButtonDetail>
+  )
+}
+
+const HomeHeader = ({ onFind }: { onFind: () => void }): ReactElement => (
   <TopBar ground='band'>
     <Brand>
-      <Mark aria-hidden width={SIZE.bar} height={SIZE.bar} />
-      <Stretch $gap='xxs'>
+      <Mark aria-hidden width={SIZE.leastTarget} height={SIZE.leastTarget} />
+      <Stretch $gap='none'>
         <Heading $color='onBand'>{labels.appName}</Heading>
-        <Caption $color='onBandMuted' numberOfLines={1}>
-          {labels.home.welcome}
-        </Caption>
+        <Subtitle />
       </Stretch>
+      <Find onPress={onFind}>
+        <Icon drawing={Search} color='onBand' size={SIZE.badge} />
+        <Link $color='onBand'>{labels.find.title}</Link>
+      </Find>
     </Brand>
   </TopBar>
 )

@@ -5,7 +5,7 @@ import ListRow from '../../../components/controls/ListRow'
 import { rowLabel } from '../../../components/controls/rowLabel'
 import { Stretch, Spread } from '../../../components/page/layout'
 import { Hanzi } from '../../../components/text/Hanzi'
-import { Caption, Strong } from '../../../components/text/Latin'
+import { Caption, Link, Strong } from '../../../components/text/Latin'
 import { formatLabel, labels } from '../../../constants/wording'
 import { describeMastery } from '../../../features/course/names'
 import { useMastery } from '../../../features/course/useMastery'
@@ -13,7 +13,9 @@ import { type CourseUnit, unitKey } from '../../../models/courseIndex'
 import { useAppSelector } from '../../../store/hooks'
 import { selectBestScores } from '../../../store/selectors'
 
-const UnitRow = ({ unit, onPress }: { unit: CourseUnit; onPress: () => void }): ReactElement => {
+type UnitRowProps = { unit: CourseUnit; isNext: boolean; onPress: () => void }
+
+const UnitRow = ({ unit, isNext, onPress }: UnitRowProps): ReactElement => {
   const mastery = useMastery([unit])
   const percent = useAppSelector(state => selectBestScores(state).get(unitKey(unit)))
   const score = percent === undefined ? labels.level.noScore : formatLabel(labels.common.percent, { percent })
@@ -21,9 +23,17 @@ const UnitRow = ({ unit, onPress }: { unit: CourseUnit; onPress: () => void }): 
   const standing = describeMastery(mastery, unit.phrases.length)
   const best = formatLabel(labels.level.best, { score })
   return (
-    <ListRow testID={`unit-${unit.unit}`} aria-label={rowLabel(name, standing, best)} onPress={onPress}>
+    <ListRow
+      testID={`unit-${unit.unit}`}
+      $marked={isNext}
+      aria-label={rowLabel(name, standing, best, isNext && labels.level.next)}
+      onPress={onPress}
+    >
       <Stretch $gap='xxs'>
-        <Strong>{name}</Strong>
+        <Spread>
+          <Strong>{name}</Strong>
+          {isNext && <Link $color='highlight'>{labels.level.next}</Link>}
+        </Spread>
         <Hanzi aria-hidden numberOfLines={1}>
           {unit.phrases[0]?.hanzi}
         </Hanzi>

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react'
 
 import { Panel, Spread, Stack } from '../../../components/page/layout'
-import { Hanzi } from '../../../components/text/Hanzi'
 import { Caption, Lead } from '../../../components/text/Latin'
 import { formatLabel, labels } from '../../../constants/wording'
 import Verdict from '../../../features/exercise/Verdict'
+import PhraseText from '../../../features/phrase/PhraseText'
+import PlayButton from '../../../features/phrase/PlayButton'
+import type { Phrase } from '../../../models/course'
 import { type QuizAnswer, isRight } from '../../../models/quiz'
 import { useAppSelector } from '../../../store/hooks'
 import { selectCourse } from '../../../store/selectors'
 import OptionText from './OptionText'
 
-const AnswerPanel = ({ answer, number }: { answer: QuizAnswer; number: number }): ReactElement => {
+type AnswerPanelProps = { answer: QuizAnswer; number: number; onPlay: (phrase: Phrase) => void }
+
+const AnswerPanel = ({ answer, number, onPlay }: AnswerPanelProps): ReactElement => {
   const { phrasesById } = useAppSelector(selectCourse)
   const { phraseId, type, options, chosenIndex } = answer
   const asked = phrasesById.get(phraseId)
@@ -32,7 +36,8 @@ const AnswerPanel = ({ answer, number }: { answer: QuizAnswer; number: number })
         <Caption>{formatLabel(labels.quiz.question, { number, task: labels.quiz.tasks[type] })}</Caption>
         <Verdict right={isRight(answer)} />
       </Spread>
-      {type === 'meaning' && <Hanzi>{asked?.hanzi}</Hanzi>}
+      {type === 'meaning' && asked && <PhraseText phrase={asked} />}
+      {type === 'audio' && asked && <PlayButton small onPress={() => onPlay(asked)} />}
       {type === 'pinyin' && <Lead>{asked?.english}</Lead>}
       {line(labels.quiz.given, options[chosenIndex])}
       {!isRight(answer) && line(labels.quiz.expected, phraseId)}

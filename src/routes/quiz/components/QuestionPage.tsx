@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 
+import TextLink from '../../../components/controls/TextLink'
+import { Stack } from '../../../components/page/layout'
+import { heroSize } from '../../../components/text/Hanzi'
 import { Lead } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
 import ExercisePage from '../../../features/exercise/ExercisePage'
 import TaskPanel from '../../../features/exercise/TaskPanel'
+import { useIsShortScreen } from '../../../features/exercise/useIsShortScreen'
 import PhraseText from '../../../features/phrase/PhraseText'
 import PlayButton from '../../../features/phrase/PlayButton'
 import { usePhraseSound } from '../../../features/phrase/usePhraseSound'
@@ -16,12 +20,22 @@ type QuestionPageProps = {
   question: Question
   answer: QuizAnswer | undefined
   onChoose: (index: number) => void
+  onCannotListen: () => void
   onNext: () => void
 }
 
-const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPageProps): ReactElement => {
+const QuestionPage = ({
+  header,
+  question,
+  answer,
+  onChoose,
+  onCannotListen,
+  onNext,
+}: QuestionPageProps): ReactElement => {
   const { phrase, type, options } = question
-  const play = usePhraseSound(phrase, type === 'audio')
+  const isHeard = type === 'audio'
+  const { play } = usePhraseSound(phrase, { mayAutoplay: isHeard, turn: type, onFailure: onCannotListen })
+  const isShort = useIsShortScreen()
   const markOf = (index: number): Mark | undefined => {
     if (index === answer?.correctIndex) {
       return 'right'
@@ -38,24 +52,35 @@ const QuestionPage = ({ header, question, answer, onChoose, onNext }: QuestionPa
       onPlay={play}
     >
       <TaskPanel task={labels.quiz.tasks[type]}>
-        {type === 'audio' && <PlayButton onPress={play} />}
-        {type === 'meaning' && <PhraseText testID='prompt' phrase={phrase} />}
+        {isHeard && (
+          <Stack $centered $gap='none'>
+            <PlayButton onPress={play} />
+            {!answer && <TextLink label={labels.quiz.cannotListen} onPress={onCannotListen} />}
+          </Stack>
+        )}
+        {type === 'meaning' && (
+          <PhraseText centered testID='prompt' phrase={phrase} size={isShort ? 'tile' : heroSize(phrase.hanzi)} />
+        )}
         {type === 'pinyin' && (
           <Lead testID='prompt' $centered>
             {phrase.english}
           </Lead>
         )}
       </TaskPanel>
-      {options.map((option, index) => (
-        <Option
-          key={option.id}
-          phrase={option}
-          type={type}
-          mark={markOf(index)}
-          disabled={answer !== undefined}
-          onPress={() => onChoose(index)}
-        />
-      ))}
+      {/* On a short screen the sheet leaves room for the marked options only. */}
+      {options.map(
+        (option, index) =>
+          !(answer && isShort && !markOf(index)) && (
+            <Option
+              key={option.id}
+              phrase={option}
+              type={type}
+              mark={markOf(index)}
+              disabled={answer !== undefined}
+              onPress={() => onChoose(index)}
+            />
+          ),
+      )}
     </ExercisePage>
   )
 }

@@ -4,63 +4,39 @@ import Button from '../../../components/controls/Button'
 import Header from '../../../components/page/Header'
 import Page from '../../../components/page/Page'
 import { Panel } from '../../../components/page/layout'
-import { Body, Heading, Strong } from '../../../components/text/Latin'
+import { Body, Caption, Heading } from '../../../components/text/Latin'
 import { formatLabel, labels } from '../../../constants/wording'
 import { describeTime } from '../../../features/course/dates'
-import { placeName } from '../../../features/course/names'
-import { useCourseNavigation } from '../../../features/course/useCourseNavigation'
-import { nextDueTime, weakPhrases } from '../../../models/schedule'
+import ScheduleOverview from '../../../features/today/ScheduleOverview'
+import { useToday } from '../../../features/today/useToday'
 import { useAppSelector } from '../../../store/hooks'
-import { selectLaterTodayCount, selectNextUnit, selectSchedules } from '../../../store/selectors'
-import type { SessionKind } from '../rules/session'
-import ReviewCharts from './ReviewCharts'
+import { selectNextDueTime } from '../../../store/schedule'
 
-const NothingDue = ({ onStart }: { onStart: (kind: SessionKind) => void }): ReactElement => {
-  const { openUnit } = useCourseNavigation()
-  const schedules = useAppSelector(selectSchedules)
-  const now = useAppSelector(state => state.clock)
-  const laterToday = useAppSelector(selectLaterTodayCount)
-  const nextUnit = useAppSelector(selectNextUnit)
-  const nextDue = nextDueTime(schedules, now)
-  const weakCount = weakPhrases(schedules).length
+const NothingDue = (): ReactElement => {
+  const { today, action } = useToday()
+  const nextDue = useAppSelector(state => {
+    const time = selectNextDueTime(state)
+    return time === undefined
+      ? labels.review.firstHint
+      : formatLabel(labels.review.nextDue, { when: describeTime(time, state.clock) })
+  })
+  const isDone = today.step === 'done'
+  const later = today.left > 0 && formatLabel(labels.review.laterToday, { count: today.left })
+  const lead = later || (isDone && labels.today.done.lead)
 
   return (
     <Page
       header={<Header title={labels.tabs.review} />}
-      footer={
-        nextUnit && (
-          <Button
-            look={laterToday > 0 ? 'outline' : 'primary'}
-            label={labels.review.newUnit}
-            detail={placeName(nextUnit)}
-            onPress={() => openUnit(nextUnit)}
-          />
-        )
-      }
+      footer={action && <Button {...action} look={isDone ? 'outline' : 'primary'} />}
     >
-      <Panel $gap='sm'>
-        <Heading $centered>{labels.review.empty}</Heading>
+      <Panel>
+        <Heading $centered>{lead || labels.review.empty}</Heading>
         <Body $color='textMuted' $centered>
-          {nextDue === undefined
-            ? labels.review.firstHint
-            : formatLabel(labels.review.nextDue, { when: describeTime(nextDue, now) })}
+          {nextDue}
         </Body>
-        {laterToday > 0 && (
-          <>
-            <Strong $centered>{formatLabel(labels.review.laterToday, { count: laterToday })}</Strong>
-            <Button label={labels.review.studyNow} onPress={() => onStart('laterToday')} />
-          </>
-        )}
-        {weakCount > 0 && (
-          <Button
-            look='outline'
-            label={labels.review.weak}
-            detail={formatLabel(labels.summary.lookAgainDetail, { count: weakCount })}
-            onPress={() => onStart('weak')}
-          />
-        )}
+        {lead !== false && <Caption $centered>{labels.review.empty}</Caption>}
       </Panel>
-      <ReviewCharts schedules={schedules} now={now} />
+      <ScheduleOverview />
     </Page>
   )
 }

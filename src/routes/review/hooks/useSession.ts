@@ -1,51 +1,64 @@
-import { useFocusEffect } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import shuffle from 'lodash/shuffle'
-import { useCallback, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
-import type { Study } from '../../../features/deck/rules/study'
-import { useFreshState } from '../../../hooks/useFreshState'
+import { type Study, startStudy } from '../../../features/deck/rules/study'
+import { type ActOnStudy, useStudy } from '../../../features/deck/useStudy'
 import { clockRead } from '../../../store/clock'
 import { useAppStore } from '../../../store/hooks'
-import { type Session, type SessionKind, resumable, startSession, syncSession } from '../rules/session'
+import { dealReview, followStore } from '../rules/session'
 
-type ReviewSession = {
-  /** False behind another tab, where the session may be out of date. */
-  isInView: boolean
-  session: Session | undefined
-  start: (kind: SessionKind) => void
-  change: (study: Study) => void
+type Session = {
+  /** True behind another tab, where the session may be out of date. A page opened over a card leaves it in place. */
+  isAway: boolean
+  study: Study
+  act: ActOnStudy
+  dealNext: () => void
   /** Drops the session, just before leaving the tab. */
   end: () => void
 }
 
-export const useSession = (): ReviewSession => {
+/** The Review tab's deck, which follows the store while it is in view. */
+export const useSession = (): Session => {
   const store = useAppStore()
-  const [session, setSession] = useFreshState(state => startSession('due', state, shuffle))
-  const [isInView, setIsInView] = useState(true)
+  const navigation = useNavigation()
+  const [study, act] = useStudy(state => dealReview(state, shuffle))
+  const [isAway, setIsAway] = useState(false)
 
-  useFocusEffect(
-    useCallback(() => {
-      store.dispatch(clockRead())
-      const sync = (): void => setSession(current => syncSession(current, store.getState(), shuffle))
-      setSession(current => resumable(current, store.getState()))
-      sync()
-      setIsInView(true)
-      const unsubscribe = store.subscribe(sync)
-      return () => {
-        unsubscribe()
-        setIsInView(false)
-      }
-    }, [setSession, store]),
+  const follow = useEffectEvent((isReturn: boolean) =>
+    act(current => followStore(current, store.getState(), isReturn, shuffle)),
   )
+  useEffect(() => {
+    let followed = store.getState()
+    let hasLeftTab = false
+    const subscriptions = [
+      store.subscribe(() => {
+        const state = store.getState()
+        if (state.clock !== followed.clock && !hasLeftTab && navigation.isFocused()) {
+          followed = state
+          follow(false)
+        }
+      }),
+      navigation.addListener('blur', () => {
+        const tabs = navigation.getState()
+        hasLeftTab = (tabs?.routes[tabs.index]?.name as string | undefined) !== 'Review'
+        setIsAway(hasLeftTab)
+      }),
+      navigation.addListener('focus', () => {
+        store.dispatch(clockRead())
+        follow(hasLeftTab)
+        hasLeftTab = false
+        setIsAway(false)
+      }),
+    ]
+    return () => subscriptions.forEach(unsubscribe => unsubscribe())
+  }, [navigation, store])
 
   return {
-    isInView,
-    session,
-    start: kind => setSession(startSession(kind, store.getState(), shuffle)),
-    change: study => setSession(current => current && { ...current, study }),
-    end: () => {
-      setIsInView(false)
-      setSession(undefined)
-    },
+    isAway,
+    study,
+    act,
+    dealNext: () => act({ type: 'deal', study: dealReview(store.getState(), shuffle) }),
+    end: () => act({ type: 'deal', study: startStudy('graded', []) }),
   }
 }

@@ -1,67 +1,60 @@
-import { type Card, cardInView } from '../../../features/deck/rules/deck'
-import { type Study, isAtSummary, startStudy, toLookAgain } from '../../../features/deck/rules/study'
-import { REVIEW_SIZE, dealReview, endOfDay, mostOverdue, weakPhrases } from '../../../models/schedule'
+import { stepInView } from '../../../features/deck/rules/deck'
+import {
+  type Study,
+  type StudyAction,
+  isAtSummary,
+  isEmpty,
+  startStudy,
+  toLookAgain,
+} from '../../../features/deck/rules/study'
+import { type Card, REVIEW_SIZE } from '../../../models/schedule'
 import type { Shuffle } from '../../../models/shuffle'
-import type { RootState } from '../../../store/createStore'
-import { selectDueCount, selectRecord, selectSchedules } from '../../../store/selectors'
+import { answeredToday } from '../../../models/studyDay'
+import { selectDueCount, selectDueTime, selectMostOverdue } from '../../../store/schedule'
+import { selectRecord } from '../../../store/selectors'
+import type { RootState } from '../../../store/state'
 
-export type SessionKind = 'due' | 'laterToday' | 'weak'
+export const dealReview = (state: RootState, shuffle: Shuffle): Study =>
+  startStudy('graded', shuffle(selectMostOverdue(state)))
 
-export type Session = { kind: SessionKind; generation: string; study: Study }
-
-/** Undefined when there is nothing of that kind to study. */
-export const startSession = (kind: SessionKind, state: RootState, shuffle: Shuffle): Session | undefined => {
-  const schedules = selectSchedules(state)
-  const cards =
-    kind === 'weak'
-      ? shuffle(weakPhrases(schedules))
-      : dealReview(schedules, kind === 'due' ? state.clock : endOfDay(state.clock), shuffle)
-  return cards.length > 0
-    ? { kind, generation: state.generation, study: startStudy(cards, kind !== 'weak') }
-    : undefined
-}
-
-/** What is still worth showing when the learner comes back from another tab. */
-export const resumable = (session: Session | undefined, state: RootState): Session | undefined => {
-  if (!session || (session.kind !== 'due' && selectDueCount(state) > 0)) {
-    return undefined
-  }
-  return isAtSummary(session.study) && toLookAgain(session.study).length === 0 ? undefined : session
-}
-
-const followAnswers = (session: Session, state: RootState): Session | undefined => {
-  const { deck } = session.study
-  const recordNow = (card: Card): Card['record'] => selectRecord(state, card.phrase.id)
-  const isDue = (card: Card): boolean => Date.parse(recordNow(card)?.dueAt ?? '') <= state.clock
-
-  // Undoing a turn whose phrase was answered again since would erase that later answer.
-  const turns = deck.turns.filter(({ card }) => recordNow(card)?.seenCount === (card.record?.seenCount ?? 0) + 1)
-  const queue = deck.queue.filter(card => recordNow(card) === card.record && (session.kind !== 'due' || isDue(card)))
-  const isFromAnEarlierDay = turns.some(({ card }) => isDue(card))
-  if (isFromAnEarlierDay || turns.length + queue.length === 0) {
-    return undefined
-  }
-
-  const room = REVIEW_SIZE - turns.length - queue.length
-  const takesMore = session.kind === 'due' && cardInView(deck) && room > 0 && selectDueCount(state) > queue.length
-  const newlyDue = takesMore
-    ? mostOverdue(selectSchedules(state), state.clock)
-        .filter(({ phrase }) => !queue.some(card => card.phrase === phrase))
-        .slice(0, room)
-    : []
-  if (turns.length === deck.turns.length && queue.length === deck.queue.length && newlyDue.length === 0) {
-    return session
-  }
-  const flipped = deck.flipped && queue[0] === deck.queue[0]
-  return { ...session, study: { ...session.study, deck: { ...deck, turns, queue: [...queue, ...newlyDue], flipped } } }
+const isFromAnEarlierDay = ({ deck }: Study, state: RootState): boolean => {
+  const last = deck.turns.at(-1)?.step.card.phrase
+  return last !== undefined && !answeredToday(state.clock)(Date.parse(selectRecord(state, last.id)?.lastSeenAt ?? ''))
 }
 
 /**
- * Brings a session in line with the store: a phrase answered elsewhere leaves it, and one that fell due joins it.
- * Without a session left, it starts one if anything is due.
+ * What brings a session in line with the store: a phrase answered elsewhere leaves it, one that fell due joins it, and
+ * one that is over gives way to a new one. `isReturn` says that the learner has just come back from another tab.
  */
-export const syncSession = (session: Session | undefined, state: RootState, shuffle: Shuffle): Session | undefined => {
-  const current = session?.generation === state.generation ? session : undefined
-  const synced = current?.study.deck.graded ? followAnswers(current, state) : current
-  return synced ?? startSession('due', state, shuffle)
+export const followStore = (
+  study: Study,
+  state: RootState,
+  isReturn: boolean,
+  shuffle: Shuffle,
+): StudyAction | undefined => {
+  const { queue, turns } = study.deck
+  const dueCount = selectDueCount(state)
+  const recordNow = (card: Card): Card['record'] => selectRecord(state, card.phrase.id)
+  const waiting = queue.map(step => step.card)
+  const goneWaiting = waiting.filter(
+    card => recordNow(card) !== card.record || (selectDueTime(state, card.phrase) ?? Infinity) > state.clock,
+  )
+  // Undoing a turn whose phrase was answered again since would erase that later answer.
+  const goneAnswered = turns
+    .map(({ step }) => step.card)
+    .filter(card => recordNow(card)?.seenCount !== (card.record?.seenCount ?? 0) + 1)
+  const gone = [...goneWaiting, ...goneAnswered]
+  const size = queue.length + turns.length - gone.length
+
+  const isOldSummary = isReturn && isAtSummary(study) && (dueCount > 0 || toLookAgain(study) === 0)
+  if (size === 0 || isOldSummary || isFromAnEarlierDay(study, state)) {
+    return isEmpty(study) && dueCount === 0 ? undefined : { type: 'deal', study: dealReview(state, shuffle) }
+  }
+  const takesMore = stepInView(study.deck) && size < REVIEW_SIZE && dueCount > queue.length - goneWaiting.length
+  const joining = takesMore
+    ? selectMostOverdue(state)
+        .filter(({ phrase }) => !waiting.some(card => card.phrase === phrase && !gone.includes(card)))
+        .slice(0, REVIEW_SIZE - size)
+    : []
+  return gone.length + joining.length > 0 ? { type: 'revise', gone, joining } : undefined
 }

@@ -7,9 +7,13 @@ import { Caption, Strong } from '../../../components/text/Latin'
 import { color } from '../../../constants/theme'
 import { RADIUS, SIZE } from '../../../constants/theme/spacings'
 import { labels } from '../../../constants/wording'
-import type { SwitchName } from '../../../models/settings'
 import { useAppDispatch, useAppSelector } from '../../../store/hooks'
 import { switchSet } from '../../../store/settings'
+
+type SwitchName = keyof typeof labels.settings.switches
+
+/** The settings that have a row here. */
+export const SWITCHES = Object.keys(labels.settings.switches) as SwitchName[]
 
 // Drawn, so that the whole row is the one control: a Switch inside it would be a second, and too small a target.
 const Track = styled.View<{ $on: boolean }>`

@@ -1,0 +1,86 @@
+import type { Room } from '../../../components/page/frame'
+import { heroSize } from '../../../components/text/Hanzi'
+import { HANZI_SIZES, LINE_HEIGHTS, TEXT_SIZES } from '../../../constants/theme/fonts'
+import { SIZE, SPACE } from '../../../constants/theme/spacings'
+import type { Phrase } from '../../../models/course'
+import { breakLines, evenLines } from '../../phrase/lineBreaks'
+import {
+  type MeasuredWord,
+  type RubySizes,
+  measuredWords,
+  rubyLineHeight,
+  rubySizes,
+  rubyWidth,
+} from '../../phrase/rubyMetrics'
+
+// eslint-disable-next-line no-magic-numbers
+const SIZES = [56, 48, 40, 36, 32, 28, 26, 24, 22]
+const SMALLEST_HERO = 28
+const ROOMY = { width: 360, height: 520 }
+/** Source Sans 3's usual letter, in ems, with an allowance for ragged line ends. */
+const ENGLISH_EMS = 0.5
+/** The characters stand a little above the middle of the card. */
+const SHARE_ABOVE = 0.36
+const HEIGHTS = { tag: 24, gloss: 64, hint: 28, newWord: 26, pattern: 52 }
+
+export type FaceLayout = { sizes: RubySizes; lines: MeasuredWord[][]; top: number }
+
+export type CardLayout = {
+  front: FaceLayout
+  back: FaceLayout
+  /** The back has no room to spare: its English is smaller, it has no tag, and a gloss takes the controls' place. */
+  isTight: boolean
+}
+
+export const isCompact = (room: Room): boolean => room.width < ROOMY.width || room.height < ROOMY.height
+
+export const cardPadding = (room: Room): number => (isCompact(room) ? SPACE.xs : SPACE.md)
+
+/**
+ * Finds the largest characters at which the back shows its words, its English and a gloss without scrolling. The front
+ * takes the same size, lines and place, so that nothing moves on the flip, unless that would make it small.
+ */
+export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardLayout => {
+  // Around the card and inside it, with its border.
+  const inset = 4 * cardPadding(room) + 2
+  const [width, height] = [room.width - inset, room.height - inset]
+  const controls = (isCompact(room) ? SIZE.leastTarget : SIZE.play) + SPACE.xs
+  const words = measuredWords(phrase)
+  const sizes = SIZES.filter(size => size <= HANZI_SIZES[heroSize(phrase.hanzi)])
+
+  const faceAt = (size: number, scale: number, split = breakLines<MeasuredWord>): FaceLayout => {
+    const ruby = rubySizes(size, scale)
+    const widthOnBack = rubyWidth(ruby)
+    const widthOf = (word: MeasuredWord): number => Math.max(widthOnBack(word), word.hanzi.length * size)
+    return { sizes: ruby, lines: split(words, widthOf, width), top: 0 }
+  }
+  const heightOf = (face: FaceLayout): number => face.lines.length * rubyLineHeight(face.sizes)
+  const englishAt = (size: number): number =>
+    SPACE.xs + Math.ceil((phrase.english.length * size * ENGLISH_EMS) / width) * size * LINE_HEIGHTS.normal
+
+  // Larger text scrolls rather than shrink the characters, so the size is chosen at the usual scale.
+  const largestWithin = (limit: number, least: number, split?: typeof evenLines): FaceLayout | undefined => {
+    const size = sizes.find(tried => tried >= least && heightOf(faceAt(tried, 1, split)) <= limit)
+    return size === undefined ? undefined : faceAt(size, textScale, split)
+  }
+  const placed = (face: FaceLayout, below: number): FaceLayout => {
+    const spare = height - HEIGHTS.tag - controls - heightOf(face)
+    return { ...face, top: Math.max(0, Math.round(Math.min(spare * SHARE_ABOVE, spare - below))) }
+  }
+
+  const english = englishAt(TEXT_SIZES.lead)
+  const roomy = largestWithin(height - HEIGHTS.tag - controls - english - HEIGHTS.gloss, SMALLEST_HERO)
+  if (roomy) {
+    const notes =
+      HEIGHTS.hint + phrase.newWords.length * HEIGHTS.newWord + (phrase.patterns?.length ?? 0) * HEIGHTS.pattern
+    const face = placed(roomy, english + Math.max(notes + SPACE.lg, HEIGHTS.gloss))
+    return { front: face, back: face, isTight: false }
+  }
+  const smallest = faceAt(Math.min(...SIZES), textScale, evenLines)
+  const limit = height - englishAt(TEXT_SIZES.body) - HEIGHTS.gloss
+  return {
+    front: placed(largestWithin(height - HEIGHTS.tag - controls - HEIGHTS.hint, 0) ?? smallest, HEIGHTS.hint),
+    back: largestWithin(limit, 0) ?? largestWithin(limit, 0, evenLines) ?? smallest,
+    isTight: true,
+  }
+}

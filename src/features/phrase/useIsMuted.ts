@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react'
+
+import { isMuted, subscribeToMute } from '../../services/mute'
+
+export const useIsMuted = (): boolean => useSyncExternalStore(subscribeToMute, isMuted)

@@ -1,0 +1,21 @@
+import dayjs from 'dayjs'
+import type { ReactElement } from 'react'
+
+import { Caption } from '../../components/text/Latin'
+import { formatLabel, joinLabels, labels } from '../../constants/wording'
+import { useAppSelector } from '../../store/hooks'
+import { selectDaysInARow, selectFinishDay, selectNextUnit } from '../../store/today'
+
+/** The days studied in a row, and when the learner's pace brings them through their level. */
+const PaceLine = (): ReactElement | false => {
+  const count = useAppSelector(selectDaysInARow)
+  const finish = useAppSelector(selectFinishDay)
+  const level = useAppSelector(state => selectNextUnit(state)?.level ?? 0)
+  const text = joinLabels(
+    count > 0 && formatLabel(labels.today.run, { count }),
+    finish !== undefined && formatLabel(labels.today.pace, { level, day: dayjs(finish).format(labels.dates.day) }),
+  )
+  return text !== '' && <Caption $centered>{text}</Caption>
+}
+
+export default PaceLine

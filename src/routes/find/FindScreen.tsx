@@ -1,0 +1,102 @@
+import ArrowLeft from 'lucide-static/icons/arrow-left.svg'
+import { type ReactElement, useEffect, useState } from 'react'
+import { FlatList, Platform, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import type { CourseScreenProps } from '../../@types/routes'
+import IconButton from '../../components/controls/IconButton'
+import Page, { PAGE_SCROLL } from '../../components/page/Page'
+import TopBar from '../../components/page/TopBar'
+import { Panel, Stack } from '../../components/page/layout'
+import { Body, Caption, SectionTitle, Strong } from '../../components/text/Latin'
+import { formatLabel, labels } from '../../constants/wording'
+import PatternRow from '../../features/phrase/PatternRow'
+import PhraseList from '../../features/phrase/PhraseList'
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
+import { useAppSelector } from '../../store/hooks'
+import { selectStudiedPhrases } from '../../store/schedule'
+import { selectCourse } from '../../store/selectors'
+import SearchField from './components/SearchField'
+import { readQuery } from './rules/query'
+import { findPatterns, findPhrases } from './rules/search'
+import { searchIndexOf } from './rules/searchIndex'
+
+/** Lets the page come into view first. */
+const INDEX_DELAY_MS = 50
+
+const UNDER_KEYBOARD = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardShouldPersistTaps: 'handled',
+  // A browser would take the focus away at any scroll, even one back to the top.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+  windowSize: 3,
+} as const
+
+const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => {
+  const course = useAppSelector(selectCourse)
+  const studied = useAppSelector(selectStudiedPhrases)
+  const [text, setText] = useState('')
+  const [keyboard, insets] = [useKeyboardHeight(), useSafeAreaInsets()]
+  useEffect(() => {
+    const timer = setTimeout(() => searchIndexOf(course), INDEX_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [course])
+
+  const list = {
+    ...UNDER_KEYBOARD,
+    ListFooterComponent: <View style={{ height: keyboard && keyboard + insets.bottom }} />,
+  }
+  const results = (): ReactElement => {
+    const query = readQuery(text)
+    const phrases = findPhrases(course, query, studied)
+    const heading = (
+      <Stack>
+        {findPatterns(course, query).map(pattern => (
+          <PatternRow key={pattern.id} pattern={pattern} />
+        ))}
+        <View role='status'>
+          {phrases.length > 0 ? (
+            <Caption>{formatLabel(labels.common.phrases, { count: phrases.length })}</Caption>
+          ) : (
+            <Panel $centered $gap='xxs'>
+              <Strong>{labels.find.none}</Strong>
+              <Caption $centered>{labels.find.noneHint}</Caption>
+            </Panel>
+          )}
+        </View>
+      </Stack>
+    )
+    return <PhraseList {...list} rowTestID='found' entries={phrases} scrollKey={text} ListHeaderComponent={heading} />
+  }
+
+  return (
+    <Page
+      ownScroll
+      header={
+        <TopBar ground='band'>
+          <IconButton drawing={ArrowLeft} label={labels.common.back} color='onBand' onPress={navigation.goBack} />
+          <SearchField isEmpty={text === ''} onChange={setText} />
+        </TopBar>
+      }
+    >
+      {text.trim() ? (
+        results()
+      ) : (
+        <FlatList
+          {...PAGE_SCROLL}
+          {...list}
+          data={[...course.patternsById.values()]}
+          renderItem={({ item }) => <PatternRow pattern={item} />}
+          ListHeaderComponent={
+            <Stack>
+              <Body $color='textMuted'>{labels.find.hint}</Body>
+              <SectionTitle>{labels.find.patterns}</SectionTitle>
+            </Stack>
+          }
+        />
+      )}
+    </Page>
+  )
+}
+
+export default FindScreen

@@ -1,0 +1,39 @@
+import memoize from 'lodash/memoize'
+import range from 'lodash/range'
+
+import type { ListedPhrase } from '../../../features/phrase/PhraseList'
+import type { Pattern, Phrase } from '../../../models/course'
+import type { Course } from '../../../models/courseIndex'
+import { FIT, matchChinese, matchEnglish } from './matching'
+import { ENGLISH_WORD, type Query, bareWord } from './query'
+import { searchIndexOf } from './searchIndex'
+
+const MOST_PATTERNS = 2
+const RANKS_PER_FIT = 4
+
+/** Whole words before parts of words, then studied phrases, then any that was typed in full, then the course's order. */
+export const findPhrases = (course: Course, { signs, words }: Query, studied: Set<Phrase>): ListedPhrase[] => {
+  const ranks = range((FIT.loose + 1) * RANKS_PER_FIT).map((): ListedPhrase[] => [])
+  searchIndexOf(course).forEach(indexed => {
+    const [chinese, english] = [matchChinese(indexed, signs), matchEnglish(indexed, words)]
+    const match = chinese && (!english || chinese.fit <= english.fit) ? chinese : english
+    if (match) {
+      const { phrase } = indexed
+      const rank = match.fit * RANKS_PER_FIT + (studied.has(phrase) ? 0 : 2) + Number(!match.coversPhrase)
+      ranks[rank]?.push({ phrase, marks: match.marks })
+    }
+  })
+  return ranks.flat()
+}
+
+const patternWords = memoize(({ name }: Pattern): string[] => bareWord(name).match(ENGLISH_WORD) ?? [])
+
+/** The first few patterns whose form has all the typed characters, or whose name has all the typed words. */
+export const findPatterns = (course: Course, { signs, words }: Query): Pattern[] =>
+  [...course.patternsById.values()]
+    .filter(pattern =>
+      words.length > 0
+        ? words.every(word => patternWords(pattern).includes(word))
+        : signs.length > 0 && signs.every(({ sign }) => pattern.form.includes(sign)),
+    )
+    .slice(0, MOST_PATTERNS)
