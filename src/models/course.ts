@@ -3,6 +3,8 @@ export const LEVELS = [1, 2, 3, 4, 5, 6] as const
 /* eslint-enable no-magic-numbers */
 export const PHRASES_PER_UNIT = 20
 export const COURSE_SIZE = 1500
+export const TILE_COUNT = 6
+export const MOST_BLANKS = 3
 
 export type UnitRef = { level: number; unit: number }
 
@@ -19,6 +21,10 @@ export type Phrase = UnitRef & {
   audioFile: string
   /** Indexes into `hanzi`. */
   blankable: number[]
+  /** Characters of the level that make no second right answer, whichever blanks are open. */
+  distractors: string
+  /** Sets of blanks that are never all open at once, as their own tiles could be placed another way. */
+  apart?: number[][]
   /** For each segment, its index in the pack's dictionary. */
   senses: (number | null)[]
   /** Indexes of the segments whose word the course first uses here: glossed words only, each once. */

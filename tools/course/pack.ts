@@ -36,7 +36,8 @@ export const buildLevels = (course: CourseSource, wanted: LevelSource[]): Pack =
       const unit = unitOfOrder(order)
       const marks = { ...(tight.length > 0 && { tight }), ...(patterns.length > 0 && { patterns }) }
       const audioFile = `${id}.mp3`
-      return { id, level, unit, order, hanzi, pinyin, english, segments, audioFile, blankable, senses, ...marks }
+      const game = { blankable, distractors: '' }
+      return { id, level, unit, order, hanzi, pinyin, english, segments, audioFile, ...game, senses, ...marks }
     })
     return { units, phrases }
   })
@@ -50,7 +51,7 @@ export const buildLevels = (course: CourseSource, wanted: LevelSource[]): Pack =
   }
 }
 
-/** The whole course, whose levels must also agree with each other. */
+/** The whole course, whose levels must also agree with each other. `withTiles` adds what needs CC-CEDICT. */
 export const buildPack = (course: CourseSource): Pack => {
   const pack = buildLevels(course, course.levels)
   const clashes = findClashes(course, course.levels)

@@ -25,6 +25,7 @@ describe('the course build', () => {
       segments: ['茶', '我', '不', '喝'],
       audioFile: 'h1-0002.mp3',
       blankable: [4],
+      distractors: '',
       senses: [2, 0, null, 3],
       newWords: [],
     })

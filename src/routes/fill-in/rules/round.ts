@@ -1,12 +1,9 @@
-import type { Phrase } from '../../../models/course'
+import { MOST_BLANKS, type Phrase, TILE_COUNT } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
 import type { Score } from '../../../models/quiz'
 import type { Shuffle } from '../../../models/shuffle'
-import { drawDistractors } from './distractors'
 
 const ROUND_SIZE = 10
-const TILE_COUNT = 6
-const MOST_BLANKS = 3
 const CHARACTERS_PER_BLANK = 4
 
 export type Puzzle = {
@@ -31,12 +28,19 @@ export type RoundAction =
   | { type: 'check' }
   | { type: 'next'; puzzle: Puzzle | undefined }
 
-export const buildPuzzle = (phrase: Phrase, course: Course, shuffle: Shuffle): Puzzle => {
-  const count = Math.min(MOST_BLANKS, Math.floor(phrase.hanzi.length / CHARACTERS_PER_BLANK) + 1)
-  const blanks = shuffle(phrase.blankable)
-    .slice(0, count)
+const drawBlanks = ({ hanzi, blankable, apart = [] }: Phrase, shuffle: Shuffle): number[] => {
+  const count = Math.min(MOST_BLANKS, Math.floor(hanzi.length / CHARACTERS_PER_BLANK) + 1)
+  const mayOpen = (blanks: number[]): boolean =>
+    blanks.length <= count && !apart.some(set => set.every(blank => blanks.includes(blank)))
+  return shuffle(blankable)
+    .reduce<number[]>((blanks, blank) => (mayOpen([...blanks, blank]) ? [...blanks, blank] : blanks), [])
     .sort((a, b) => a - b)
-  const distractors = drawDistractors(phrase, blanks, TILE_COUNT - blanks.length, course, shuffle)
+}
+
+/** The tiles build one right sentence: the pack's build has worked out which blanks and distractors are safe. */
+export const buildPuzzle = (phrase: Phrase, _course: Course, shuffle: Shuffle): Puzzle => {
+  const blanks = drawBlanks(phrase, shuffle)
+  const distractors = shuffle([...phrase.distractors]).slice(0, TILE_COUNT - blanks.length)
   return { phrase, blanks, tiles: shuffle([...blanks.map(index => phrase.hanzi.charAt(index)), ...distractors]) }
 }
 
