@@ -50,7 +50,7 @@ describe('the acceptance checks', () => {
     await openActivity('Flashcards')
     expect(textById('card')).toContain('你好！')
     expect(textById('card')).not.toMatch(/nǐhǎo|Hello/)
-    await tapId('card')
+    await tapId('card-hanzi')
     expect(textById('card')).toContain('nǐhǎo!')
     expect(textById('card-english')).toBe('Hello!')
   })
@@ -146,7 +146,7 @@ describe('the acceptance checks', () => {
     const withoutEntry = { ...phrase, senses: [phrase.senses[0], null] }
     await renderApp({ content: { ...pack, phrases: phrases.map(other => (other === phrase ? withoutEntry : other)) } })
     await openUnit(1, phrase.unit)
-    await tap(screen.getByText(phrase.hanzi))
+    await tap(screen.getByText(phrase.english))
     const [first, second] = screen.getAllByTestId('word').map(word => within(word).getAllByText(/./).map(textOf))
     expect(first).toEqual(['请', 'qǐng', expect.stringMatching(/^please/)])
     expect(second).toEqual(['坐', 'zuò'])

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Vibration } from 'react-native'
 
+import { unpackAttempt } from '../models/packedAttempt'
 import { DEFAULT_SETTINGS } from '../models/settings'
 import { phrases } from '../testing/course'
 import { speaker } from '../testing/fakeSound'
 import { setDeviceMuted } from '../testing/fakeVolume'
-import { attemptsOf } from '../testing/learners'
+import { DAY, attemptsOf, recordOf } from '../testing/learners'
 import { answerQuestion, grade, phraseAsked, solvePuzzle, takeQuiz } from '../testing/play'
 import {
   NOW,
@@ -115,6 +116,44 @@ describe('a quiz', () => {
     expect([await grade(true), await grade(true)]).toEqual(missed)
     await tapButton('Done')
     expect(screen.getByText('80%')).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['"Can\'t listen now"', () => tapButton("Can't listen now")],
+    [
+      'a clip that fails',
+      () => {
+        speaker.setLoadOutcome('fail')
+        return tapButton('Play audio')
+      },
+    ],
+  ])('turns its audio questions into meaning questions after %s, and moves no box', async (_, cannotListen) => {
+    const records = phrases.slice(0, 20).map(({ id }) => recordOf(id, 4, NOW + DAY))
+    const { store, record } = await renderApp({ learner: { records } })
+    await openActivity('Quiz')
+    let answered = 0
+    for (; !screen.queryByText('Choose what you hear'); answered += 1) {
+      await answerQuestion(true)
+    }
+    const heard = phraseAsked()
+    await cannotListen()
+    expect(screen.getByText('Choose the meaning')).toBeOnTheScreen()
+    expect([phraseAsked(), record(heard.id)?.box]).toEqual([heard, 4])
+    await takeQuiz(10, 10 - answered)
+    const [attempt] = store.getState().attempts.map(unpackAttempt)
+    expect(attempt?.answers.map(answer => answer.type)).not.toContain('audio')
+  })
+
+  it('plays an audio question again on the Result', async () => {
+    const { store } = await renderApp()
+    await openActivity('Quiz')
+    await takeQuiz(0)
+    await tap(screen.getAllByLabelText('Play audio')[0])
+    const missed = store
+      .getState()
+      .attempts.map(unpackAttempt)[0]
+      ?.answers.find(({ type }) => type === 'audio')
+    expect(speaker.playing).toBe(`${missed?.phraseId}.mp3`)
   })
 
   it('asks a muted learner no audio question', async () => {

@@ -1,10 +1,20 @@
 import { screen } from '@testing-library/react-native'
 
 import { pack, phrases } from '../testing/course'
-import { savedRows, veteran } from '../testing/learners'
+import { firstVersionRows, savedRows, veteran } from '../testing/learners'
 import { createMemoryStorage, rejecting } from '../testing/memoryStorage'
 import { grade } from '../testing/play'
-import { NOW, openActivity, renderApp, restartApp, tapButton, tapId, textById } from '../testing/renderApp'
+import {
+  NOW,
+  openActivity,
+  renderApp,
+  restartApp,
+  setAppState,
+  wait,
+  tapButton,
+  tapId,
+  textById,
+} from '../testing/renderApp'
 
 const rows = savedRows(veteran(phrases, 2, NOW))
 
@@ -38,6 +48,47 @@ describe('failures', () => {
     expect(textById('level-1')).toContain('2 learning')
   })
 
+  it.each([
+    ['on a timer', () => wait(60_000)],
+    ['when the app leaves', () => setAppState('background')],
+  ])('a failed write is tried again %s', async (_, letTimePass) => {
+    const app = await renderApp()
+    await openActivity('Flashcards')
+    app.storage.before = rejecting('setItem')
+    await grade(true)
+    app.storage.before = rejecting()
+    await letTimePass()
+    await wait(0)
+    expect((await restartApp(app)).record('h1-0001')?.box).toBe(1)
+  })
+
+  it('damage is named, and Carry on opens all the rest for good', async () => {
+    const storage = createMemoryStorage(
+      rows.map(([key, value]) => [key, /rounds\/0$|progress\/2-3$/.test(key) ? '{x' : value]),
+    )
+    const app = await renderApp({ storage })
+    expect(screen.getByText('Some game rounds')).toBeOnTheScreen()
+    expect(screen.getByText('Some boxes in HSK 2 · Unit 3')).toBeOnTheScreen()
+    expect(screen.queryByText(/Erase/)).toBeNull()
+    await tapButton('Carry on')
+    await restartApp(app)
+    expect(textById('level-1')).toContain('40% mastered')
+  })
+
+  it.each([
+    [['Carry on'], '40%'],
+    [['Erase progress', 'Erase'], '0%'],
+  ])('rows that a head from 1.0.0 does not name are offered back: %j leaves %s', async (buttons, percent) => {
+    const storage = createMemoryStorage(firstVersionRows(veteran(phrases, 2, NOW)))
+    storage.rows.set('hsk-phrases/head', storage.rows.get('hsk-phrases/head')?.replace('"0000', '"1000') ?? '')
+    const app = await renderApp({ storage })
+    for (const name of buttons) {
+      await tapButton(name)
+    }
+    await restartApp(app)
+    expect(textById('level-1')).toContain(`HSK 1${percent}`)
+  })
+
   it('a failed read says so, and erases only when that is confirmed', async () => {
     const storage = createMemoryStorage(rows)
     storage.before = rejecting('getItem')
@@ -51,13 +102,13 @@ describe('failures', () => {
     await tapButton('Erase')
     expect(textById('level-1')).toContain('HSK 10%')
     expect([...storage.rows.keys()]).toEqual(['hsk-phrases/head'])
-    expect((await restartApp(app)).store.getState().storageStatus).toBe('ready')
+    expect((await restartApp(app)).store.getState().storageStatus.phase).toBe('ready')
   })
 
   it('a render error shows a screen with a way back', async () => {
-    await renderApp({ content: { ...pack, phrases: [{ ...phrases[0], pinyin: null }, ...phrases.slice(1)] } })
+    await renderApp({ content: { ...pack, phrases: [{ ...phrases[0], senses: null }, ...phrases.slice(1)] } })
     await openActivity('Flashcards')
-    await tapId('card')
+    await tapId('card-hanzi')
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen()
     await tapButton('Go to Home')
     expect(screen.getByTestId('level-1')).toBeOnTheScreen()

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen } from '@testing-library/react-native'
 
 import App from '../app/App'
-import { recordOf, savedRows } from '../testing/learners'
+import { daysOf, recordOf, savedRows } from '../testing/learners'
 import { NOW, tapButton, textById, wait } from '../testing/renderApp'
 
 jest.mock('../services/restart', () => {
@@ -14,7 +14,7 @@ jest.mock('../services/restart', () => {
 
 describe('the app over Async Storage on Android', () => {
   it('reads again after a failed read, and keeps one store when it is mounted anew', async () => {
-    await AsyncStorage.multiSet(savedRows({ records: [recordOf('h1-0001', 1, NOW)] }))
+    await AsyncStorage.multiSet(savedRows({ records: [recordOf('h1-0001', 1, NOW)], days: daysOf(1, NOW) }))
     const listings = jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('database is locked'))
     render(<App />)
     await wait()

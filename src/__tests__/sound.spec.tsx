@@ -56,7 +56,7 @@ describe('sound', () => {
     const { audioFile } = phraseOnCard()
     await tapButton('Play audio')
     expect(screen.queryByTestId('card-english')).toBeNull()
-    await tapId('card')
+    await tapId('card-hanzi')
     expect(speaker.playing).toBe(audioFile)
     expect(speaker.played).toEqual([audioFile, audioFile])
   })
@@ -77,10 +77,29 @@ describe('sound', () => {
   it('is not cut off by the screen that was just left', async () => {
     await renderApp({ learner: { records } })
     await openUnit()
-    await tap(screen.getByText('你好！'))
+    await tap(screen.getByText('Hello!'))
     await tapButton('Play audio')
     await tapId('tab-review')
     expect(speaker.playing).toBe(phraseOnCard().audioFile)
+  })
+
+  it('plays slowly on both faces, and at the usual speed afterwards', async () => {
+    await openReview()
+    await tapButton('Play slowly')
+    await tapId('card-hanzi')
+    await tapButton('Play slowly')
+    await tapButton('Play audio')
+    expect(speaker.speeds).toEqual([1, 0.7, 0.7, 1])
+  })
+
+  it("plays a unit's row where it stands, and Phrase Detail as it opens", async () => {
+    await renderApp()
+    await openUnit()
+    await tap(screen.getAllByLabelText('Play audio')[1])
+    expect(button('Flashcards')).toBeOnTheScreen()
+    await tap(screen.getByText('Hello!'))
+    await tapButton('Play slowly')
+    expect(speaker.played).toEqual(['h1-0002.mp3', 'h1-0001.mp3', 'h1-0001.mp3'])
   })
 
   it('does not autoplay when the setting is off', async () => {

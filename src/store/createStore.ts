@@ -50,18 +50,20 @@ export const createStore = (course: Course, storage: DeviceStorage): AppStore =>
 
   const read = async (): Promise<SavedState> => {
     await becomeSoleWriter(() => store.dispatch(otherTabFound()))
-    const { data, generation = NOTHING_SAVED.generation, damage, mayBeReset, hasToMove } = await readStorage(storage)
-    const upgraded = withDayLog(data, course, Date.now())
+    const { data, generation, damage, mayBeReset, isMigrated } = await readStorage(storage, saved =>
+      withDayLog(saved, course, Date.now()),
+    )
     if (damage.length > 0) {
       // Nothing is written until the learner has seen this and carries on.
       store.dispatch(damageFound({ damage, mayBeReset }))
-      return { ...upgraded, generation: NOTHING_SAVED.generation }
+      return { ...data, generation: NOTHING_SAVED.generation }
     }
-    if (hasToMove) {
-      return { ...upgraded, generation: uuid() }
+    if (isMigrated) {
+      return { ...data, generation: uuid() }
     }
-    writer.startFrom({ ...data, generation })
-    return { ...upgraded, generation }
+    const stored = { ...data, generation: generation ?? NOTHING_SAVED.generation }
+    writer.startFrom(stored)
+    return stored
   }
 
   const persistence: PersistConfig<RootState> & { deserialize: boolean } = {

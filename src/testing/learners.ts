@@ -75,13 +75,10 @@ export const daysOf = (count: number, now: number): DayLog =>
 /** Has studied every phrase, and has a fifth of them due. */
 export const veteran = (phrases: Phrase[], quizzes: number, now: number): Learner => ({
   records: phrases.map(({ id }, index) => {
-    const days = (1 + ((index * 7919) % 97)) / 10
-    return recordOf(
-      id,
-      (1 + (Math.floor(index / 3) % 5)) as Box,
-      now + (index % 5 === 0 ? -days : days) * DAY,
-      index % 3,
-    )
+    const box = (1 + (Math.floor(index / 3) % 5)) as Box
+    const share = (1 + ((index * 7919) % 97)) / 98
+    const days = index % 5 === 0 ? -share * 10 : share * INTERVAL_DAYS[box]
+    return recordOf(id, box, Math.round(now + days * DAY), index % 3)
   }),
   attempts: attemptsOf(phrases, quizzes, now),
   rounds: roundsOf(quizzes, now),

@@ -18,7 +18,8 @@ import { type MemoryStorage, createMemoryStorage } from './memoryStorage'
 /** Noon, local time. */
 export const NOW = new Date(2027, 2, 10, 12).getTime()
 
-const WORD_JOINER = '\u2060'
+/** What steers the line breaks of Chinese on a phone. */
+const LINE_CONTROLS = /[\u2060\n]/g
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>()
 
@@ -74,7 +75,7 @@ export const tapButton = (name: string | RegExp): Promise<void> => tap(button(na
 export const tapId = (testID: string): Promise<void> => tap(screen.getByTestId(testID))
 
 export const textOf = (node: ReactTestInstance | string): string =>
-  typeof node === 'string' ? node.replaceAll(WORD_JOINER, '') : node.children.map(textOf).join('')
+  typeof node === 'string' ? node.replace(LINE_CONTROLS, '') : node.children.map(textOf).join('')
 
 export const textById = (testID: string): string => textOf(screen.getByTestId(testID))
 

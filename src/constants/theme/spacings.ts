@@ -11,5 +11,5 @@ export const SIZE = {
   play: 64,
   column: 640,
   leastTarget: 44,
-  sideColumn: 168,
+  sideColumn: 176,
 } as const

@@ -1,30 +1,46 @@
 import type { ReactElement } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
+import styled from 'styled-components/native'
 
 import Entrance from '../../components/page/Entrance'
-import { Stack } from '../../components/page/layout'
+import { KEYBOARD_SCROLL, Panel, Row, Stack, Stretch } from '../../components/page/layout'
+import { SPACE } from '../../constants/theme/spacings'
 import { labels } from '../../constants/wording'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useIsSideways } from '../../hooks/useIsSideways'
 import type { Phrase } from '../../models/course'
-import PhrasePanel from '../phrase/PhrasePanel'
+import PhraseLines from '../phrase/PhraseLines'
+import PlayButton from '../phrase/PlayButton'
 import Verdict from './Verdict'
+import { useIsShortScreen } from './useIsShortScreen'
 
-const SHARE_OF_HEIGHT = { below: 0.3, beside: 0.55 }
+const SHARE_OF_HEIGHT = { below: 0.33, beside: 0.55 }
+
+const Sheet = styled(Panel)`
+  padding: ${SPACE.xs}px ${SPACE.sm}px;
+`
 
 type FeedbackProps = { right: boolean; phrase: Phrase; onPlay: () => void }
 
 /** What the coloured sheet shows once a question or a puzzle is graded. */
 const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
   const maxHeight = useWindowDimensions().height * SHARE_OF_HEIGHT[useIsSideways() ? 'beside' : 'below']
+  const isShort = useIsShortScreen()
   useAnnouncement(right ? labels.common.right : labels.common.wrong)
 
   return (
     <Entrance>
-      <ScrollView style={{ maxHeight }}>
+      <ScrollView style={{ maxHeight }} {...KEYBOARD_SCROLL}>
         <Stack role='status'>
-          <Verdict loud right={right} />
-          <PhrasePanel phrase={phrase} onPlay={onPlay} />
+          <Row>
+            <Stretch>
+              <Verdict loud right={right} />
+            </Stretch>
+            <PlayButton small onPress={onPlay} />
+          </Row>
+          <Sheet $gap='none'>
+            <PhraseLines small={isShort} phrase={phrase} />
+          </Sheet>
         </Stack>
       </ScrollView>
     </Entrance>

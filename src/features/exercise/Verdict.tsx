@@ -14,7 +14,7 @@ export const VerdictIcon = ({ right }: { right: boolean }): ReactElement => (
 const Verdict = ({ right, loud }: { right: boolean; loud?: boolean }): ReactElement => {
   const Text = loud ? Heading : Strong
   return (
-    <Row $gap='xs' style={loud && { justifyContent: 'center' }}>
+    <Row $gap='xs'>
       <VerdictIcon right={right} />
       <Text $color={right ? 'right' : 'wrong'}>{right ? labels.common.right : labels.common.wrong}</Text>
     </Row>

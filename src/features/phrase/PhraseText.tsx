@@ -6,7 +6,7 @@ import type { Span } from '../../components/text/marked'
 import type { ColorRole } from '../../constants/theme/colors'
 import type { Phrase } from '../../models/course'
 import { writtenWords } from '../../models/words'
-import { clausesOf } from './lineBreaks'
+import { piecesOf } from './lineBreaks'
 
 type PhraseTextProps = {
   phrase: Phrase
@@ -20,7 +20,7 @@ type PhraseTextProps = {
 /** A phrase's characters, on lines that break at punctuation or between words. */
 const PhraseText = ({ phrase, size, color, centered, mark, testID }: PhraseTextProps): ReactElement => (
   <Hanzi testID={testID} $size={size} $color={color} $centered={centered}>
-    <Clauses clauses={clausesOf(writtenWords(phrase))} mark={mark} />
+    <Clauses clauses={piecesOf(writtenWords(phrase))} mark={mark} />
   </Hanzi>
 )
 

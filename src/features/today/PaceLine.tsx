@@ -11,9 +11,12 @@ const PaceLine = (): ReactElement | false => {
   const count = useAppSelector(selectDaysInARow)
   const finish = useAppSelector(selectFinishDay)
   const level = useAppSelector(state => selectNextUnit(state)?.level ?? 0)
+  const format = useAppSelector(({ clock }) =>
+    dayjs(finish).isSame(clock, 'year') ? labels.dates.dayInYear : labels.dates.day,
+  )
   const text = joinLabels(
     count > 0 && formatLabel(labels.today.run, { count }),
-    finish !== undefined && formatLabel(labels.today.pace, { level, day: dayjs(finish).format(labels.dates.day) }),
+    finish !== undefined && formatLabel(labels.today.pace, { level, day: dayjs(finish).format(format) }),
   )
   return text !== '' && <Caption $centered>{text}</Caption>
 }

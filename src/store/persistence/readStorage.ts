@@ -1,3 +1,4 @@
+import type { LearnerData } from '../../models/learnerData'
 import { mergeData } from '../../models/merge'
 import type { DeviceStorage, KeyValueStorage } from '../../services/keyValueStorage'
 import { HEAD_KEY, KEY_PREFIX } from './format'
@@ -11,21 +12,29 @@ const allRows = async (storage: KeyValueStorage | undefined): Promise<Rows> => {
   return new Map(await Promise.all(keys.map(async key => [key, (await storage?.getItem(key)) ?? ''] as const)))
 }
 
-/** `hasToMove` says that some of it is in the former store. Rejects if a read fails, or the format is newer. */
-export const readStorage = async (storage: DeviceStorage): Promise<Reading & { hasToMove: boolean }> => {
+/**
+ * Rejects if a read fails, or the format is newer. `upgrade` brings an older version's data up to date.
+ * `isMigrated` says that the data differs from the rows, or lies in the former store, and has to be saved afresh.
+ */
+export const readStorage = async (
+  storage: DeviceStorage,
+  upgrade: (data: LearnerData) => LearnerData,
+): Promise<Reading & { isMigrated: boolean }> => {
   const [rows, formerRows] = await Promise.all([allRows(storage), allRows(storage.former)])
   const reading = readRows(rows)
   // A move writes the new head and then removes the old one, so what is left after that is only waiting to go.
   if (formerRows.size === 0 || (rows.has(HEAD_KEY) && !formerRows.has(HEAD_KEY))) {
-    return { ...reading, hasToMove: false }
+    const data = upgrade(reading.data)
+    return { ...reading, data, isMigrated: data !== reading.data }
   }
   const former = readRows(formerRows)
-  return {
-    ...former,
-    data: mergeData(former.data, reading.data),
-    generation: reading.generation,
-    // Rows without a head are a move that was cut off, which is no damage.
-    damage: [...former.damage, ...(rows.has(HEAD_KEY) ? reading.damage : [])],
-    hasToMove: true,
-  }
+  // Rows without a head are a move that was cut off, which is no damage.
+  return rows.has(HEAD_KEY)
+    ? {
+        ...former,
+        data: mergeData(reading.data, upgrade(former.data)),
+        damage: [...former.damage, ...reading.damage],
+        isMigrated: true,
+      }
+    : { ...former, data: mergeData(upgrade(former.data), reading.data), isMigrated: true }
 }

@@ -14,6 +14,7 @@ const pack: Pack = {
       english: 'Thanks!',
       segments: ['谢谢！'],
       audioFile: 'h1-0001.mp3',
+      distractors: '',
       blankable: [0],
       senses: [0],
       newWords: [0],

@@ -27,6 +27,7 @@ type CardBackProps = {
   phrase: Phrase
   layout: CardLayout
   tag: ReactNode
+  controls: ReactNode
   isTaught: boolean
   /** The index of the word whose gloss is open. */
   openWord: number | undefined
@@ -36,7 +37,7 @@ type CardBackProps = {
 }
 
 const CardBack = (props: CardBackProps): ReactElement => {
-  const { phrase, layout, tag, isTaught, openWord, onOpenWord, onGlossPlaced } = props
+  const { phrase, layout, tag, controls, isTaught, openWord, onOpenWord, onGlossPlaced } = props
   const course = useAppSelector(selectCourse)
   const words = wordsOf(phrase, course.dictionary)
   const selected = words[openWord ?? -1] ?? null
@@ -59,6 +60,7 @@ const CardBack = (props: CardBackProps): ReactElement => {
       </English>
       {selected && <Gloss key={openWord} word={selected} onPlaced={onGlossPlaced} />}
       <Below>
+        {controls}
         {!selected && <Caption $centered>{labels.deck.tapWord}</Caption>}
         <NewWords words={words.filter((_, index) => phrase.newWords.includes(index))} />
         {patternsOf(course, phrase).map(pattern => (

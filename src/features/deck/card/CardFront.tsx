@@ -58,7 +58,7 @@ const CardFront = ({
         <Clauses asLines clauses={lines} />
       </Characters>
     )}
-    <Rest>
+    <Rest style={isHeardOnly && { flexGrow: 0 }}>
       <FirstHint />
       <Caption aria-hidden $centered>
         {isMuted ? labels.sound.muted : labels.deck.tapToFlip}

@@ -70,6 +70,12 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
   const openWord = isFaceUp && opened?.step === step ? opened.word : undefined
   const isTaught = step.role === 'teach'
   const tag = <CardTag step={step} graded={graded} isFaceUp={isFaceUp} />
+  const controls = (
+    <SoundControls small={isCompact(room)} {...sound}>
+      {!isTaught && <FrontSwitch />}
+    </SoundControls>
+  )
+  const controlsScroll = isFaceUp && layout.isTight && (openWord !== undefined || !layout.hasRoomForControls)
   const reveal = (bottom: number): void => {
     const hidden = bottom - (room.height - 4 * padding - 2)
     if (hidden > 0) {
@@ -89,6 +95,7 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
                   phrase={phrase}
                   layout={layout}
                   tag={tag}
+                  controls={controlsScroll && controls}
                   isTaught={isTaught}
                   openWord={openWord}
                   onOpenWord={word => setOpened(word === undefined ? undefined : { step, word })}
@@ -104,11 +111,7 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
                 />
               )}
             </ScrollView>
-            {!(layout.isTight && openWord !== undefined) && (
-              <SoundControls small={isCompact(room)} {...sound}>
-                {!isTaught && <FrontSwitch />}
-              </SoundControls>
-            )}
+            {!controlsScroll && controls}
           </Face>
         </Flip>
       </Swipe>

@@ -3,7 +3,7 @@ import { heroSize } from '../../../components/text/Hanzi'
 import { HANZI_SIZES, LINE_HEIGHTS, TEXT_SIZES } from '../../../constants/theme/fonts'
 import { SIZE, SPACE } from '../../../constants/theme/spacings'
 import type { Phrase } from '../../../models/course'
-import { breakLines, evenLines } from '../../phrase/lineBreaks'
+import { breakLines, breakBetweenWords } from '../../phrase/lineBreaks'
 import {
   type MeasuredWord,
   type RubySizes,
@@ -28,8 +28,10 @@ export type FaceLayout = { sizes: RubySizes; lines: MeasuredWord[][]; top: numbe
 export type CardLayout = {
   front: FaceLayout
   back: FaceLayout
-  /** The back has no room to spare: its English is smaller, it has no tag, and a gloss takes the controls' place. */
+  /** The back has no room to spare: its English is smaller, its tag comes last, and a gloss pushes the controls down. */
   isTight: boolean
+  /** Otherwise they scroll with the back. */
+  hasRoomForControls: boolean
 }
 
 export const isCompact = (room: Room): boolean => room.width < ROOMY.width || room.height < ROOMY.height
@@ -37,7 +39,7 @@ export const isCompact = (room: Room): boolean => room.width < ROOMY.width || ro
 export const cardPadding = (room: Room): number => (isCompact(room) ? SPACE.xs : SPACE.md)
 
 /**
- * Finds the largest characters at which the back shows its words, its English and a gloss without scrolling. The front
+ * Finds the largest characters at which the whole back fits, or at least its words, its English and a gloss. The front
  * takes the same size, lines and place, so that nothing moves on the flip, unless that would make it small.
  */
 export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardLayout => {
@@ -48,7 +50,7 @@ export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardL
   const words = measuredWords(phrase)
   const sizes = SIZES.filter(size => size <= HANZI_SIZES[heroSize(phrase.hanzi)])
 
-  const faceAt = (size: number, scale: number, split = breakLines<MeasuredWord>): FaceLayout => {
+  const faceAt = (size: number, scale: number, split = breakLines): FaceLayout => {
     const ruby = rubySizes(size, scale)
     const widthOnBack = rubyWidth(ruby)
     const widthOf = (word: MeasuredWord): number => Math.max(widthOnBack(word), word.hanzi.length * size)
@@ -59,7 +61,7 @@ export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardL
     SPACE.xs + Math.ceil((phrase.english.length * size * ENGLISH_EMS) / width) * size * LINE_HEIGHTS.normal
 
   // Larger text scrolls rather than shrink the characters, so the size is chosen at the usual scale.
-  const largestWithin = (limit: number, least: number, split?: typeof evenLines): FaceLayout | undefined => {
+  const largestWithin = (limit: number, least: number, split?: typeof breakBetweenWords): FaceLayout | undefined => {
     const size = sizes.find(tried => tried >= least && heightOf(faceAt(tried, 1, split)) <= limit)
     return size === undefined ? undefined : faceAt(size, textScale, split)
   }
@@ -68,19 +70,28 @@ export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardL
     return { ...face, top: Math.max(0, Math.round(Math.min(spare * SHARE_ABOVE, spare - below))) }
   }
 
+  const notes =
+    HEIGHTS.hint +
+    SPACE.lg +
+    phrase.newWords.length * HEIGHTS.newWord +
+    (phrase.patterns?.length ?? 0) * HEIGHTS.pattern
   const english = englishAt(TEXT_SIZES.lead)
-  const roomy = largestWithin(height - HEIGHTS.tag - controls - english - HEIGHTS.gloss, SMALLEST_HERO)
+  const spare = height - HEIGHTS.tag - controls - english
+  const roomy =
+    largestWithin(spare - Math.max(notes, HEIGHTS.gloss), SMALLEST_HERO) ??
+    (heightOf(faceAt(SMALLEST_HERO, 1)) <= spare - HEIGHTS.gloss && faceAt(SMALLEST_HERO, textScale))
   if (roomy) {
-    const notes =
-      HEIGHTS.hint + phrase.newWords.length * HEIGHTS.newWord + (phrase.patterns?.length ?? 0) * HEIGHTS.pattern
-    const face = placed(roomy, english + Math.max(notes + SPACE.lg, HEIGHTS.gloss))
-    return { front: face, back: face, isTight: false }
+    const face = placed(roomy, english + Math.max(notes, HEIGHTS.gloss))
+    return { front: face, back: face, isTight: false, hasRoomForControls: true }
   }
-  const smallest = faceAt(Math.min(...SIZES), textScale, evenLines)
-  const limit = height - englishAt(TEXT_SIZES.body) - HEIGHTS.gloss
+  const smallest = faceAt(Math.min(...SIZES), textScale, breakBetweenWords)
+  const rest = height - englishAt(TEXT_SIZES.body)
+  const back =
+    largestWithin(rest - HEIGHTS.gloss, 0) ?? largestWithin(rest - HEIGHTS.gloss, 0, breakBetweenWords) ?? smallest
   return {
     front: placed(largestWithin(height - HEIGHTS.tag - controls - HEIGHTS.hint, 0) ?? smallest, HEIGHTS.hint),
-    back: largestWithin(limit, 0) ?? largestWithin(limit, 0, evenLines) ?? smallest,
+    back,
     isTight: true,
+    hasRoomForControls: heightOf(back) + controls <= rest,
   }
 }

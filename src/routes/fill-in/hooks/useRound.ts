@@ -4,8 +4,6 @@ import { type Act, type Change, useExercise } from '../../../features/exercise/u
 import type { CourseUnit } from '../../../models/courseIndex'
 import { answerPhrase } from '../../../store/answers'
 import { roundFinished } from '../../../store/history'
-import { useAppSelector } from '../../../store/hooks'
-import { selectCourse } from '../../../store/selectors'
 import type { Thunk } from '../../../store/state'
 import { type Round, type RoundAction, buildPuzzle, roundReducer, scoreOf, startRound } from '../rules/round'
 
@@ -23,15 +21,14 @@ const save =
 
 /** Each Check moves its box at once, and the last one saves the round. */
 export const useRound = (unit: CourseUnit): { round: Round; act: Act<Round, RoundAction>; next: () => void } => {
-  const course = useAppSelector(selectCourse)
   const [round, act] = useExercise({
-    start: () => startRound(unit.phrases, course, shuffle),
+    start: () => startRound(unit.phrases, shuffle),
     reducer: roundReducer,
     save,
   })
   const next = (): void => {
     const phrase = round.phrases[round.index + 1]
-    act({ type: 'next', puzzle: phrase && buildPuzzle(phrase, course, shuffle) })
+    act({ type: 'next', puzzle: phrase && buildPuzzle(phrase, shuffle) })
   }
   return { round, act, next }
 }

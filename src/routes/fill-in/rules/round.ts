@@ -1,5 +1,4 @@
 import { MOST_BLANKS, type Phrase, TILE_COUNT } from '../../../models/course'
-import type { Course } from '../../../models/courseIndex'
 import type { Score } from '../../../models/quiz'
 import type { Shuffle } from '../../../models/shuffle'
 
@@ -38,15 +37,15 @@ const drawBlanks = ({ hanzi, blankable, apart = [] }: Phrase, shuffle: Shuffle):
 }
 
 /** The tiles build one right sentence: the pack's build has worked out which blanks and distractors are safe. */
-export const buildPuzzle = (phrase: Phrase, _course: Course, shuffle: Shuffle): Puzzle => {
+export const buildPuzzle = (phrase: Phrase, shuffle: Shuffle): Puzzle => {
   const blanks = drawBlanks(phrase, shuffle)
   const distractors = shuffle([...phrase.distractors]).slice(0, TILE_COUNT - blanks.length)
   return { phrase, blanks, tiles: shuffle([...blanks.map(index => phrase.hanzi.charAt(index)), ...distractors]) }
 }
 
-export const startRound = (unitPhrases: Phrase[], course: Course, shuffle: Shuffle): Round => {
+export const startRound = (unitPhrases: Phrase[], shuffle: Shuffle): Round => {
   const phrases = shuffle(unitPhrases).slice(0, ROUND_SIZE)
-  return { phrases, index: 0, puzzle: phrases[0] && buildPuzzle(phrases[0], course, shuffle), slots: [], verdicts: [] }
+  return { phrases, index: 0, puzzle: phrases[0] && buildPuzzle(phrases[0], shuffle), slots: [], verdicts: [] }
 }
 
 export const scoreOf = ({ verdicts }: Round): Score => ({

@@ -36,6 +36,8 @@ const Field = styled(TextInput)`
   min-height: ${SIZE.target}px;
   padding: 0 ${SPACE.sm}px;
   border-radius: ${RADIUS.small}px;
+  outline-style: solid;
+  outline-width: 0;
   font-size: ${TEXT_SIZES.body * TEXT_SCALE}px;
   color: ${color('text')};
 `

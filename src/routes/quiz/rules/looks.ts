@@ -16,8 +16,8 @@ export type Look = {
 
 /** Written lengths within a tenth of each other look the same. */
 const LENGTH_STEP = 1.1
-/** The first character is easier to catch than the length, so it is worth several steps. */
-const WEIGHT = { word: 1, size: 4, trait: 12, opening: 18 }
+/** Punctuation and length come first, as they give an answer away to someone who understands nothing. */
+const WEIGHT = { word: 1, size: 8, trait: 12, opening: 8 }
 
 const MARKS = /[,.?!:;，。？！、：；]/g
 const CAPITAL_IN_SENTENCE = /[a-z,] [A-Z][a-z]/

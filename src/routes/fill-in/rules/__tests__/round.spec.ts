@@ -8,7 +8,7 @@ const shuffle = seededShuffle(5)
 
 const dealsOf = (text: string, count: number): Puzzle[] => {
   const phrase = phraseWith(text)
-  return range(count).map(() => buildPuzzle(phrase, course, shuffle))
+  return range(count).map(() => buildPuzzle(phrase, shuffle))
 }
 
 /** Every sentence that a puzzle's tiles can build. */
@@ -26,7 +26,7 @@ describe('the fill-in game', () => {
   it('makes a valid puzzle of every phrase', () => {
     const levelText = course.levels.map(level => level.phrases.map(({ hanzi }) => hanzi).join(''))
     const faulty = phrases.filter(phrase => {
-      const { blanks, tiles } = buildPuzzle(phrase, course, shuffle)
+      const { blanks, tiles } = buildPuzzle(phrase, shuffle)
       const missing = blanks.map(index => phrase.hanzi.charAt(index))
       const distractors = tiles.filter(tile => !missing.includes(tile))
       return !(
