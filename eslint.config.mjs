@@ -102,6 +102,8 @@ export default defineConfig([
       'import-x/no-extraneous-dependencies': 'off',
     },
   },
+  // A reducer's state comes first, and has a default.
+  { files: ['src/store/*.ts'], rules: { '@typescript-eslint/default-param-last': 'off' } },
   {
     files: ['*.js'],
     languageOptions: { globals: { __dirname: 'readonly', module: 'writable', require: 'readonly' } },

@@ -12,6 +12,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: { baseURL, viewport: PHONE, launchOptions: LAUNCH_OPTIONS, actionTimeout: 30_000 },
+  use: { baseURL, viewport: PHONE, launchOptions: LAUNCH_OPTIONS, actionTimeout: 30_000, serviceWorkers: 'block' },
   webServer: { command: `node lib/serve/cli.js --port ${PORT}`, url: baseURL },
 })

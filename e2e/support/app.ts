@@ -2,6 +2,7 @@ import { type Locator, type Page, test as base, expect } from '@playwright/test'
 
 import type { Phrase } from '../../src/models/course'
 import { phrases } from '../../src/testing/course'
+import { rowsInBrowser } from '../../tools/seedBrowser'
 
 /** Every test fails on a page error, or on a request that leaves this machine. */
 export const test = base.extend<{ played: string[] }>({
@@ -28,7 +29,20 @@ export const test = base.extend<{ played: string[] }>({
 })
 
 export const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true })
-export const openTab = (page: Page, name: string): Promise<void> => page.getByRole('tab', { name }).click()
+
+/** Presses as a screen reader does, which the guard against double taps lets through at any speed. */
+export const press = async (target: Locator): Promise<void> => {
+  await target.click({ trial: true })
+  await target.evaluate((element: HTMLElement) => element.click())
+}
+
+export const openTab = (page: Page, name: string): Promise<void> => press(page.getByRole('tab', { name }))
+
+/** Loads the app at an address, and waits for its first screen. */
+export const open = async (page: Page, address = ''): Promise<void> => {
+  await page.goto(address ? `/?at=${address}` : '/')
+  await page.getByRole('heading').locator('visible=true').first().waitFor()
+}
 
 export const phraseOnCard = async (page: Page): Promise<Phrase> => {
   const hanzi = await page.getByTestId('card-hanzi').textContent()
@@ -36,14 +50,14 @@ export const phraseOnCard = async (page: Page): Promise<Phrase> => {
 }
 
 export const flip = async (page: Page): Promise<void> => {
-  await page.getByTestId('card-hanzi').click()
+  await press(page.getByTestId('card-hanzi'))
   await expect(page.getByTestId('card-english')).toBeVisible()
 }
 
 export const grade = async (page: Page, knew: boolean): Promise<Phrase> => {
   const phrase = await phraseOnCard(page)
   await flip(page)
-  await button(page, knew ? /^Knew it/ : /^Again/).click()
+  await press(button(page, knew ? /^Knew it/ : /^Again/))
   await expect(page.getByTestId('card-english')).toBeHidden()
   return phrase
 }
@@ -55,7 +69,7 @@ export const phraseAsked = async (page: Page, played: string[]): Promise<Phrase>
     return phrases.find(({ hanzi, english }) => [hanzi, english].includes(prompt ?? '')) as Phrase
   }
   const count = played.length
-  await button(page, 'Play audio').click()
+  await press(button(page, 'Play audio'))
   await expect.poll(() => played.length).toBeGreaterThan(count)
   return phrases.find(({ audioFile }) => audioFile === played.at(-1)) as Phrase
 }
@@ -64,9 +78,8 @@ export const answerQuestion = async (page: Page, played: string[], right: boolea
   const { hanzi, pinyin, english } = await phraseAsked(page, played)
   const options = page.getByTestId('option')
   const texts = await options.allTextContents()
-  await options.nth(texts.findIndex(text => [hanzi, pinyin, english].includes(text) === right)).click()
-  await button(page, 'Next').click()
+  await press(options.nth(texts.findIndex(text => [hanzi, pinyin, english].includes(text) === right)))
+  await press(button(page, 'Next'))
 }
 
-export const savedText = (page: Page): Promise<string> =>
-  page.evaluate(() => JSON.stringify(Object.entries(localStorage).sort()))
+export const savedText = async (page: Page): Promise<string> => JSON.stringify(await rowsInBrowser(page))

@@ -1,4 +1,4 @@
-export const canBeSoleWriter: boolean = true
+export const canBeSoleWriter = true
 
 /** A phone runs one copy of the app, so there is nobody to wait for. */
 export const becomeSoleWriter: (onWait: () => void) => Promise<void> = () => Promise.resolve()

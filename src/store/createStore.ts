@@ -21,7 +21,7 @@ import { toastReducer, toastShown } from './toast'
 
 export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch; retrySaving: () => void }
 
-// The development checks pass over the course, which is large and never changes.
+// Redux's checks, which run in development only, pass over the course: it is large and never changes.
 const CHECKS = { ignoredPaths: ['course'], warnAfter: Infinity }
 
 const rootReducer = (course: Course): Reducer<RootState> => {
@@ -44,7 +44,7 @@ const rootReducer = (course: Course): Reducer<RootState> => {
   }
 }
 
-export const createStore = (course: Course, storage: DeviceStorage): AppStore => {
+export const createStore = (course: Course, storage: DeviceStorage, { hasChecks = true } = {}): AppStore => {
   const writer = createRowWriter(storage)
   let store: Omit<AppStore, 'retrySaving'>
 
@@ -86,8 +86,8 @@ export const createStore = (course: Course, storage: DeviceStorage): AppStore =>
     reducer: persistReducer(persistence, rootReducer(course)) as unknown as Reducer<RootState>,
     middleware: withDefaults =>
       withDefaults({
-        immutableCheck: CHECKS,
-        serializableCheck: { ...CHECKS, ignoredActions: [PERSIST, REHYDRATE, FLUSH] },
+        immutableCheck: hasChecks && CHECKS,
+        serializableCheck: hasChecks && { ...CHECKS, ignoredActions: [PERSIST, REHYDRATE, FLUSH] },
       }),
     devTools: false,
   })

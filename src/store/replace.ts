@@ -5,12 +5,12 @@ import { v4 as uuid } from 'uuid'
 
 import { type LearnerData, NO_DATA } from '../models/learnerData'
 import { mergeData } from '../models/merge'
-import { SAVED_SLICES, type SavedState } from './persistence/format'
+import { SAVED_SLICES } from './persistence/format'
 import type { Thunk } from './state'
 
 /** Puts other data in the place of all that is saved, as one new generation. */
 export const dataReplaced = createAction('data/replaced', (data: LearnerData) => ({
-  payload: pick({ ...data, generation: uuid() }, SAVED_SLICES) as SavedState,
+  payload: pick({ ...data, generation: uuid() }, SAVED_SLICES),
 }))
 
 export const resetProgress = (): Thunk => (dispatch, getState) => {

@@ -8,9 +8,7 @@ export const drain = (): Promise<void> => jest.advanceTimersByTimeAsync(0)
 
 export const openStore = async (storage: DeviceStorage): Promise<AppStore> => {
   // Without Redux's development checks, which walk the whole state on each of a simulation's thousands of actions.
-  const mode = jest.replaceProperty(process.env, 'NODE_ENV', 'production')
-  const store = createStore(course, storage)
-  mode.restore()
+  const store = createStore(course, storage, { hasChecks: false })
   await drain()
   return store
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
 import { SIZE, SPACE } from '../../constants/theme/spacings'
-import { Link } from '../text/Latin'
+import { StrongCaption } from '../text/Latin'
 import Touchable from './Touchable'
 
 const Target = styled(Touchable)`
@@ -16,9 +16,9 @@ const Target = styled(Touchable)`
 /** The quietest button, for a step that most learners pass by. */
 const TextLink = ({ label, onPress }: { label: string; onPress: () => void }): ReactElement => (
   <Target onPress={onPress}>
-    <Link $color='highlight' $centered>
+    <StrongCaption $color='highlight' $centered>
       {label}
-    </Link>
+    </StrongCaption>
   </Target>
 )
 

@@ -64,6 +64,6 @@ export const SectionTitle = styled(Strong).attrs({ role: 'heading' })`
   margin-top: ${SPACE.xs}px;
 `
 
-export const Link = styled(BaseText).attrs(LARGE)`
+export const StrongCaption = styled(BaseText).attrs(LARGE)`
   ${textStyle(TYPEFACES.bold, TEXT_SIZES.caption, LINE_HEIGHTS.tight, SCALE_LIMITS.large)}
 `

@@ -100,7 +100,7 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
     const settle = (hasFailed: boolean): void => {
       isBehind = hasFailed
       clearTimeout(timer)
-      timer = hasFailed ? setTimeout(() => void enqueue().catch(noop), RETRY_MS) : undefined
+      timer = hasFailed ? setTimeout(() => enqueue().catch(noop), RETRY_MS) : undefined
     }
     queue = saved.then(
       () => settle(false),

@@ -16,7 +16,7 @@ import WordMeaning from '../../phrase/WordMeaning'
 
 const SPACED = { paddingTop: SPACE.xxs }
 
-const Link = styled(Touchable)`
+const Target = styled(Touchable)`
   ${note}
   flex-direction: row;
   align-items: center;
@@ -37,13 +37,13 @@ const Gloss = ({ word, onPlaced }: { word: Word; onPlaced: (bottom: number) => v
       onLayout={({ nativeEvent: { layout } }) => onPlaced(layout.y + layout.height)}
     >
       {entry ? (
-        <Link onPress={() => openWord(entry)}>
+        <Target onPress={() => openWord(entry)}>
           <Stretch $gap='none'>
             <WordMeaning word={word} />
           </Stretch>
           <Fine $color='highlight'>{labels.word.phrases}</Fine>
           <Icon drawing={Chevron} color='highlight' size={SIZE.badge} />
-        </Link>
+        </Target>
       ) : (
         <Note>
           <Caption>{labels.word.noGloss}</Caption>

@@ -7,7 +7,7 @@ import Touchable from '../../../components/controls/Touchable'
 import TopBar from '../../../components/page/TopBar'
 import { Row, Stretch } from '../../../components/page/layout'
 import Icon from '../../../components/text/Icon'
-import { ButtonDetail, Heading, Link } from '../../../components/text/Latin'
+import { ButtonDetail, Heading, StrongCaption } from '../../../components/text/Latin'
 import { color } from '../../../constants/theme'
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
 import { formatLabel, labels } from '../../../constants/wording'
@@ -48,7 +48,7 @@ const HomeHeader = ({ onFind }: { onFind: () => void }): ReactElement => (
       </Stretch>
       <Find onPress={onFind}>
         <Icon drawing={Search} color='onBand' size={SIZE.badge} />
-        <Link $color='onBand'>{labels.find.title}</Link>
+        <StrongCaption $color='onBand'>{labels.find.title}</StrongCaption>
       </Find>
     </Brand>
   </TopBar>

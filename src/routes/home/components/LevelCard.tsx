@@ -6,7 +6,7 @@ import ListRow from '../../../components/controls/ListRow'
 import { rowLabel } from '../../../components/controls/rowLabel'
 import { Stretch, Spread } from '../../../components/page/layout'
 import { Hanzi } from '../../../components/text/Hanzi'
-import { Caption, Link, Strong } from '../../../components/text/Latin'
+import { Caption, StrongCaption, Strong } from '../../../components/text/Latin'
 import { LEVEL_COLORS } from '../../../constants/theme/colors'
 import { RADIUS, SIZE } from '../../../constants/theme/spacings'
 import { formatLabel, joinLabels, labels } from '../../../constants/wording'
@@ -51,7 +51,7 @@ const LevelCard = ({ level: { level, units, phrases }, isOwn, onPress }: LevelCa
         <ProgressBar done={mastered} underway={learning} total={phrases.length} />
         <Spread>
           <Caption>{joinLabels(size, underway)}</Caption>
-          {isOwn && <Link $color='highlight'>{labels.home.current}</Link>}
+          {isOwn && <StrongCaption $color='highlight'>{labels.home.current}</StrongCaption>}
         </Spread>
       </Stretch>
     </ListRow>

@@ -5,7 +5,7 @@ import ListRow from '../../../components/controls/ListRow'
 import { rowLabel } from '../../../components/controls/rowLabel'
 import { Stretch, Spread } from '../../../components/page/layout'
 import { Hanzi } from '../../../components/text/Hanzi'
-import { Caption, Link, Strong } from '../../../components/text/Latin'
+import { Caption, StrongCaption, Strong } from '../../../components/text/Latin'
 import { formatLabel, labels } from '../../../constants/wording'
 import { describeMastery } from '../../../features/course/names'
 import { useMastery } from '../../../features/course/useMastery'
@@ -32,7 +32,7 @@ const UnitRow = ({ unit, isNext, onPress }: UnitRowProps): ReactElement => {
       <Stretch $gap='xxs'>
         <Spread>
           <Strong>{name}</Strong>
-          {isNext && <Link $color='highlight'>{labels.level.next}</Link>}
+          {isNext && <StrongCaption $color='highlight'>{labels.level.next}</StrongCaption>}
         </Spread>
         <Hanzi aria-hidden numberOfLines={1}>
           {unit.phrases[0]?.hanzi}

@@ -41,7 +41,7 @@ export const useSession = (): Session => {
       }),
       navigation.addListener('blur', () => {
         const tabs = navigation.getState()
-        hasLeftTab = (tabs?.routes[tabs.index]?.name as string | undefined) !== 'Review'
+        hasLeftTab = tabs?.routes[tabs.index]?.name !== 'Review'
         setIsAway(hasLeftTab)
       }),
       navigation.addListener('focus', () => {

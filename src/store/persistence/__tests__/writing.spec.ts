@@ -182,7 +182,7 @@ describe('any mix of work, restores, failed writes, damage and kills', () => {
         let storage = createMemoryStorage(savedRows(veteran(phrases.slice(0, 40), 98, NOW)))
         let store = await openStore(storage)
         let receipts: Receipt[] = []
-        let isBroken = false
+        let isBroken = false as boolean
         // The model: storage holds the state as it was after the last change made while writes worked.
         let saved = savedPart(store)
 
@@ -234,18 +234,19 @@ describe('any mix of work, restores, failed writes, damage and kills', () => {
           damage: async number => {
             const units = Object.keys(saved.progress)
             const unit = units[number % units.length]
-            if (unit) {
-              storage.rows.set(`hsk-phrases/${saved.generation}/progress/${unit}`, `{x${number}`)
-              ;(await restart()).dispatch(keepWhatWasRead())
-              const { [unit]: lost, ...progress } = saved.progress
-              expect(savedPart(store)).toMatchObject({
-                attempts: saved.attempts,
-                rounds: saved.rounds,
-                days: saved.days,
-              })
-              expect(store.getState().progress).toEqual(progress)
-              expect(Object.values(store.getState().setAside)).toContain(`{x${number}`)
+            if (!unit) {
+              return
             }
+            storage.rows.set(`hsk-phrases/${saved.generation}/progress/${unit}`, `{x${number}`)
+            ;(await restart()).dispatch(keepWhatWasRead())
+            const { [unit]: lost, ...progress } = saved.progress
+            expect(savedPart(store)).toMatchObject({
+              attempts: saved.attempts,
+              rounds: saved.rounds,
+              days: saved.days,
+            })
+            expect(store.getState().progress).toEqual(progress)
+            expect(Object.values(store.getState().setAside)).toContain(`{x${number}`)
           },
         }
         for (const { kind, number } of [...steps, { kind: 'kill', number: 0 } as const]) {

@@ -1,0 +1,90 @@
+import { type Page, expect } from '@playwright/test'
+
+import { DEFAULT_SETTINGS } from '../src/models/settings'
+import { phrases } from '../src/testing/course'
+import { recordOf } from '../src/testing/learners'
+import { seedBrowser } from '../tools/seedBrowser'
+import { button, open, press, test } from './support/app'
+
+// Runs in the page, as 1,500 cards would take minutes from outside. An element is in view if nothing clips it.
+const GO_THROUGH_REVIEW = `(async () => {
+  const find = id => document.querySelector('[data-testid=' + id + ']')
+  const settle = () => new Promise(resolve => { const { port1, port2 } = new MessageChannel(); port1.onmessage = resolve; port2.postMessage(0) })
+  const key = name => { document.body.dispatchEvent(new KeyboardEvent('keydown', { key: name, bubbles: true })); return settle() }
+  const isInView = element => {
+    const box = element.getBoundingClientRect()
+    const frame = find('card').firstElementChild.getBoundingClientRect()
+    return box.top >= frame.top - 1 && box.bottom <= Math.min(frame.bottom, innerHeight) + 1 && box.left >= 0 && box.right <= innerWidth
+  }
+  const result = { seen: 0, hidden: [] }
+  for (; result.seen < 1500; result.seen += 1) {
+    if (!find('card')) await key('Enter')
+    const hanzi = find('card-hanzi').textContent
+    if (!isInView(find('card-hanzi'))) result.hidden.push('front: ' + hanzi)
+    await key(' ')
+    if (!isInView(find('card-english'))) result.hidden.push('English: ' + hanzi)
+    // One word of each card, in turn.
+    const words = [...find('card').querySelectorAll('[aria-expanded]')].filter(word => !word.closest('[data-testid=pattern]'))
+    const word = words[result.seen % words.length]
+    word.click()
+    await settle()
+    const areInView = () => [word, find('gloss')].every(isInView)
+    for (let wait = 0; wait < 20 && !areInView(); wait += 1) await new Promise(resolve => setTimeout(resolve, 50))
+    if (!areInView()) result.hidden.push('gloss: ' + word.textContent + ' in ' + hanzi)
+    await key('ArrowRight')
+  }
+  return result
+})()`
+
+const SMALL = { width: 320, height: 568 }
+
+;[SMALL, { width: 844, height: 390 }].forEach(viewport => {
+  test(`all 1,500 backs show their English, and a tapped word its gloss, at ${viewport.width} × ${viewport.height}`, async ({
+    page,
+  }) => {
+    test.slow()
+    await page.setViewportSize(viewport)
+    await page.emulateMedia({ reducedMotion: 'reduce' })
+    const records = phrases.map(({ id }) => recordOf(id, 2, Date.now() - 1000))
+    await seedBrowser(page, { records, settings: { ...DEFAULT_SETTINGS, autoplayAudio: false } })
+    await open(page, 'review')
+    await page.evaluate('document.fonts.ready.then(() => undefined)')
+    expect(await page.evaluate(GO_THROUGH_REVIEW)).toEqual({ seen: 1500, hidden: [] })
+  })
+})
+
+const expectAllInView = async (page: Page, selector: string) => {
+  for (const element of await page.locator(selector).all()) {
+    await expect(element).toBeInViewport({ ratio: 0.95 })
+  }
+}
+
+;[SMALL, { width: 360, height: 640 }, { width: 390, height: 844 }, { width: 844, height: 390 }].forEach(viewport => {
+  test(`HSK 6 shows its marked options and its tiles at ${viewport.width} × ${viewport.height}`, async ({ page }) => {
+    await page.setViewportSize(viewport)
+    await open(page, 'quiz/6/12')
+    for (let question = 0; question < 6; question += 1) {
+      await press(page.getByTestId('option').last())
+      await expect(page.getByRole('button', { name: /correct answer$/ })).toBeVisible()
+      await expectAllInView(page, '[data-testid=option][aria-label]')
+      await press(button(page, 'Next'))
+    }
+    await open(page, 'fill-in/6/12')
+    await expectAllInView(page, '[data-testid=tile], [data-testid=slot]')
+  })
+})
+
+test("Today's button is in view on a small phone, and the grade buttons keep to two lines on its side", async ({
+  page,
+}) => {
+  await page.setViewportSize(SMALL)
+  await open(page)
+  await expectAllInView(page, '[data-testid=today-action]')
+  await seedBrowser(page, { records: phrases.map(({ id }) => recordOf(id, 4, Date.now() - 1000)) })
+  await open(page)
+  await expectAllInView(page, '[data-testid=today-action]')
+  await page.setViewportSize({ width: SMALL.height, height: SMALL.width })
+  await open(page, 'review')
+  await press(button(page, 'Show answer'))
+  expect((await button(page, /^Knew it/).boundingBox())?.height).toBe(52)
+})
