@@ -10,7 +10,9 @@ test.use({ hasTouch: true, viewport: { width: 375, height: 667 } })
 
 const SNAPSHOT = `JSON.stringify([
   location.search,
-  document.body.innerText,
+  [...document.querySelectorAll('[dir=auto]:not([role=alert])')]
+    .filter(text => text.checkVisibility() && text.getBoundingClientRect().top < innerHeight)
+    .map(text => text.textContent),
   [...document.querySelectorAll('[aria-checked], [aria-expanded]')].map(control => control.ariaChecked ?? control.ariaExpanded),
 ])`
 

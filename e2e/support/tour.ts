@@ -16,7 +16,7 @@ export const tour = async (page: Page, inspect: (name: string) => Promise<void>)
     await page.waitForTimeout(500)
     await inspect(name)
   }
-  const { level, unit, id, hanzi } = longest
+  const { level, unit, id, english } = longest
   const others = phrases
     .slice(0, 400)
     .map((phrase, index) =>
@@ -42,7 +42,7 @@ export const tour = async (page: Page, inspect: (name: string) => Promise<void>)
   await visit('level', 'Level quiz')
   await press(page.getByTestId(`unit-${unit}`))
   await visit('unit', 'Fill-in Game')
-  await press(button(page, new RegExp(hanzi)))
+  await press(page.getByRole('button', { name: english }))
   await visit('phrase', 'Word breakdown')
 
   await press(page.getByTestId('word').first())

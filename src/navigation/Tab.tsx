@@ -32,7 +32,7 @@ const MOST_ON_BADGE = 99
 
 const Target = styled(Touchable)<{ $sideways: boolean }>`
   flex: 1;
-  flex-direction: ${({ $sideways }) => ($sideways ? 'row' : 'column')};
+  flex-direction: ${({ $sideways }) => ($sideways ? 'row-reverse' : 'column-reverse')};
   min-height: ${({ $sideways }) => tabBarHeight($sideways)}px;
   align-items: center;
   justify-content: center;
@@ -70,6 +70,8 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
       testID={`tab-${label.toLowerCase()}`}
       onPress={onPress}
     >
+      {/* First in the tree, so that its text reads as its label does. */}
+      <Fine $color={tint}>{label}</Fine>
       <Pill $selected={selected}>
         <Icon drawing={drawing} color={tint} />
         {count > 0 && (
@@ -80,7 +82,6 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
           </Badge>
         )}
       </Pill>
-      <Fine $color={tint}>{label}</Fine>
     </Target>
   )
 }

@@ -4,6 +4,12 @@ const REPEAT_MS = 400
 const REPEAT_DISTANCE = 32
 
 let last: (Pointer & { rapid: boolean }) | undefined
+let isDragging = false
+
+/** A browser ends a drag with a click on the control where it began, which is no press. */
+export const noteDragging = (dragging: boolean): void => {
+  isDragging = dragging
+}
 
 /**
  * The one guard against double taps, whose second half would land on whatever the first put under the finger.
@@ -12,6 +18,9 @@ let last: (Pointer & { rapid: boolean }) | undefined
 export const acceptsPress = (pointer: Pointer | undefined, rapid: boolean): boolean => {
   if (!pointer) {
     return true
+  }
+  if (isDragging) {
+    return false
   }
   const isRepeat =
     last !== undefined &&

@@ -1,11 +1,9 @@
 import sumBy from 'lodash/sumBy'
 import { Fragment, type ReactNode } from 'react'
 
-import { type Piece, type Span, marked } from './marked'
+import { LONGEST_UNBROKEN, type Piece, type Span, marked } from './marked'
 
 const WORD_JOINER = '\u2060'
-/** So many characters fit the narrowest row. */
-const LONGEST_UNBROKEN = 6
 
 type ClausesProps = { clauses: Piece[][]; mark?: Span; asLines?: boolean }
 

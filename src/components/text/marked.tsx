@@ -9,6 +9,9 @@ export type Span = [from: number, to: number]
 /** A piece of Chinese that stays on one line, and where it starts in the whole text. */
 export type Piece = { hanzi: string; start: number }
 
+/** So many characters fit the narrowest row. */
+export const LONGEST_UNBROKEN = 6
+
 // Not underlined, which in pinyin means a changed tone.
 const Mark = styled.Text`
   color: ${color('text')};

@@ -16,6 +16,9 @@ import { useIsShortScreen } from './useIsShortScreen'
 
 const SHARE_OF_HEIGHT = { below: 0.33, beside: 0.55 }
 
+/** The bar, the button, and two options of three lines each. */
+const LEFT_FOR_PAGE = 424
+
 const Sheet = styled(Panel)`
   padding: ${SPACE.xs}px ${SPACE.sm}px;
 `
@@ -24,7 +27,10 @@ type FeedbackProps = { right: boolean; phrase: Phrase; onPlay: () => void }
 
 /** What the coloured sheet shows once a question or a puzzle is graded. */
 const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
-  const maxHeight = useWindowDimensions().height * SHARE_OF_HEIGHT[useIsSideways() ? 'beside' : 'below']
+  const { height } = useWindowDimensions()
+  const maxHeight = useIsSideways()
+    ? height * SHARE_OF_HEIGHT.beside
+    : Math.min(height * SHARE_OF_HEIGHT.below, height - LEFT_FOR_PAGE)
   const isShort = useIsShortScreen()
   useAnnouncement(right ? labels.common.right : labels.common.wrong)
 

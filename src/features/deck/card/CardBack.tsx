@@ -58,7 +58,7 @@ const CardBack = (props: CardBackProps): ReactElement => {
       <English testID='card-english' $centered>
         {phrase.english}
       </English>
-      {selected && <Gloss key={openWord} word={selected} onPlaced={onGlossPlaced} />}
+      {selected && <Gloss key={openWord} word={selected} isNarrow={layout.isTight} onPlaced={onGlossPlaced} />}
       <Below>
         {controls}
         {!selected && <Caption $centered>{labels.deck.tapWord}</Caption>}

@@ -77,7 +77,7 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
   )
   const controlsScroll = isFaceUp && layout.isTight && (openWord !== undefined || !layout.hasRoomForControls)
   const reveal = (bottom: number): void => {
-    const hidden = bottom - (room.height - 4 * padding - 2)
+    const hidden = bottom - layout.glossView
     if (hidden > 0) {
       scroller.current?.scrollTo({ y: hidden })
     }

@@ -24,8 +24,10 @@ const Target = styled(Touchable)`
   padding: ${SPACE.xxs}px ${SPACE.xxs}px ${SPACE.xxs}px ${SPACE.sm}px;
 `
 
+type GlossProps = { word: Word; isNarrow: boolean; onPlaced: (bottom: number) => void }
+
 /** A tapped word's meaning, which leads on to the phrases that use it. */
-const Gloss = ({ word, onPlaced }: { word: Word; onPlaced: (bottom: number) => void }): ReactElement => {
+const Gloss = ({ word, isNarrow, onPlaced }: GlossProps): ReactElement => {
   const { openWord } = useCourseNavigation()
   const { entry } = word
   useAnnouncement(entry?.glosses.join('; ') ?? labels.word.noGloss)
@@ -41,7 +43,7 @@ const Gloss = ({ word, onPlaced }: { word: Word; onPlaced: (bottom: number) => v
           <Stretch $gap='none'>
             <WordMeaning word={word} />
           </Stretch>
-          <Fine $color='highlight'>{labels.word.phrases}</Fine>
+          {!isNarrow && <Fine $color='highlight'>{labels.word.phrases}</Fine>}
           <Icon drawing={Chevron} color='highlight' size={SIZE.badge} />
         </Target>
       ) : (

@@ -3,6 +3,7 @@ import { Animated, useWindowDimensions } from 'react-native'
 import { PanGestureHandler, type PanGestureHandlerStateChangeEvent, State } from 'react-native-gesture-handler'
 import styled from 'styled-components/native'
 
+import { noteDragging } from '../../../components/controls/doubleTap'
 import { NATIVE_DRIVER, springToRest, throwTo } from '../../../components/page/motion'
 import { Capitals } from '../../../components/text/Latin'
 import { RADIUS, SPACE } from '../../../constants/theme/spacings'
@@ -28,12 +29,6 @@ const Stamp = styled(Animated.View)<{ $knew: boolean }>`
   pointer-events: none;
 `
 
-// A browser ends a drag with a click on the word or button under the pointer, which this takes instead.
-const Shield = styled.View`
-  position: absolute;
-  inset: 0;
-`
-
 type SwipeProps = { turn: unknown; enabled: boolean; onSwipe: (knew: boolean) => void; children: ReactNode }
 
 /** Right is "Knew it" and left is "Again". The drag runs on the native driver. */
@@ -43,6 +38,11 @@ const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement =
   const [follow] = useState(() => Animated.event([{ nativeEvent: { translationX: shift } }], NATIVE_DRIVER))
   const [isDragged, setIsDragged] = useState(false)
   const [thrown, setThrown] = useState<{ turn: unknown; side: number }>()
+
+  useLayoutEffect(() => {
+    noteDragging(isDragged)
+    return () => noteDragging(false)
+  }, [isDragged])
 
   const leave = useEffectEvent((side: number) => throwTo(shift, side * width, LEAVE_MS, () => onSwipe(side > 0)))
   useLayoutEffect(() => {
@@ -99,12 +99,8 @@ const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement =
     >
       <Animated.View style={{ flex: 1, transform: [{ translateX: shift }, { rotate }] }}>
         {children}
-        {isDragged && (
-          <Shield>
-            {stamp(true)}
-            {stamp(false)}
-          </Shield>
-        )}
+        {isDragged && stamp(true)}
+        {isDragged && stamp(false)}
       </Animated.View>
     </PanGestureHandler>
   )

@@ -32,6 +32,8 @@ export type CardLayout = {
   isTight: boolean
   /** Otherwise they scroll with the back. */
   hasRoomForControls: boolean
+  /** How much of the back is in view while a gloss is open. */
+  glossView: number
 }
 
 export const isCompact = (room: Room): boolean => room.width < ROOMY.width || room.height < ROOMY.height
@@ -82,7 +84,7 @@ export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardL
     (heightOf(faceAt(SMALLEST_HERO, 1)) <= spare - HEIGHTS.gloss && faceAt(SMALLEST_HERO, textScale))
   if (roomy) {
     const face = placed(roomy, english + Math.max(notes, HEIGHTS.gloss))
-    return { front: face, back: face, isTight: false, hasRoomForControls: true }
+    return { front: face, back: face, isTight: false, hasRoomForControls: true, glossView: height - controls }
   }
   const smallest = faceAt(Math.min(...SIZES), textScale, breakBetweenWords)
   const rest = height - englishAt(TEXT_SIZES.body)
@@ -93,5 +95,6 @@ export const layOutCard = (phrase: Phrase, room: Room, textScale: number): CardL
     back,
     isTight: true,
     hasRoomForControls: heightOf(back) + controls <= rest,
+    glossView: height,
   }
 }
