@@ -14,8 +14,8 @@ const MARGIN = 0.16
 const markAt = (size: number): Promise<Buffer> => sharp(MARK_PATH).resize(size, size).png().toBuffer()
 
 /** The App Store refuses an icon with an alpha channel. */
-const iconAt = async (size: number): Promise<Buffer> => {
-  const mark = await markAt(size - 2 * Math.round(size * MARGIN))
+export const iconAt = async (size: number, margin = MARGIN): Promise<Buffer> => {
+  const mark = await markAt(size - 2 * Math.round(size * margin))
   return sharp({ create: { width: size, height: size, channels: 3, background: NAVY } })
     .composite([{ input: mark }])
     .removeAlpha()
