@@ -61,7 +61,7 @@ export default defineConfig([
       'no-magic-numbers': ['error', { ignore: [-2, -1, 0, 1, 2, 3, 4, 100], ignoreArrayIndexes: true }],
       'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['draft'] }],
       'no-void': ['error', { allowAsStatement: true }],
-      'import-x/extensions': ['error', 'never', { json: 'always', svg: 'always' }],
+      'import-x/extensions': ['error', 'never', { json: 'always', mts: 'always', svg: 'always' }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-named-as-default': 'off',
       // Icons are compiled into the app, so their package is needed only to build it.
@@ -92,6 +92,12 @@ export default defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
+  },
+  {
+    // The service worker has globals of its own, and Workbox is compiled into it.
+    files: ['src/worker/*.ts'],
+    languageOptions: { parserOptions: { project: './src/worker/tsconfig.json' } },
+    rules: { 'import-x/no-extraneous-dependencies': 'off', 'no-restricted-globals': 'off' },
   },
   {
     files: ['tools/**', 'bench/**', 'e2e/**', '*.{js,mjs,ts,mts}'],

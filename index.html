@@ -5,8 +5,15 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#0f1c47" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-title" content="HSK Phrases" />
+    <!-- Light icons over the app's own navy bar, which keeps clear of them by the safe area. -->
+    <meta name="apple-mobile-web-app-status-bar-style" content="black-translucent" />
     <title>HSK Phrases</title>
     <link rel="icon" href="/assets/images/mark.svg" />
+    <link rel="apple-touch-icon" href="apple-touch-icon.png" vite-ignore />
+    <link rel="manifest" href="manifest.json" vite-ignore />
     <link rel="preload" as="font" crossorigin href="/fonts/SourceSans3-Regular.ttf" />
     <link rel="preload" as="font" crossorigin href="/fonts/SourceSans3-SemiBold.ttf" />
     <link rel="preload" as="font" crossorigin href="/fonts/NotoSansSC-Medium.ttf" />

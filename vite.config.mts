@@ -3,6 +3,8 @@ import { transform as svgToComponent } from '@svgr/core'
 import { readFile } from 'node:fs/promises'
 import { type Plugin, defineConfig } from 'vite'
 
+import { offlineApp } from './tools/web/offlineApp.mts'
+
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
 
 const svgComponents: Plugin = {
@@ -38,8 +40,10 @@ const reactCompiler: Plugin = {
 }
 
 export default defineConfig({
+  // Relative, so that the app works in any folder of a host.
+  base: './',
   publicDir: 'assets/bundled',
-  plugins: [svgComponents, reactCompiler],
+  plugins: [svgComponents, reactCompiler, offlineApp()],
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   define: { global: 'globalThis', __DEV__: 'false' },
   build: {
