@@ -28,13 +28,18 @@ export const offlineApp = (): Plugin[] => {
     filename: 'sw.ts',
     injectRegister: false,
     manifest: false,
+    integration: {
+      configureCustomSWViteBuild: ({ build = {} }) => {
+        Object.assign(build, { license: { fileName: 'licences-worker.md' } })
+      },
+    },
     injectManifest: {
       rollupFormat: 'iife',
       globPatterns: ['**/*'],
       maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
       manifestTransforms: [
         entries => ({
-          // Workbox drops `size` from the list, hence `bytes`. Sorted, as any change to the worker is an update.
+          // Workbox drops `size` from the list, hence `bytes`. Sorted, so that clips come in the course's order.
           manifest: sortBy(entries, 'url').map(({ url, size }) => ({
             url,
             revision: revisionOf(join(outDir, url)),
