@@ -46,17 +46,17 @@ const bytesAt = async (page: Page, file: string, headers = {}) => {
 const playClips = (page: Page) =>
   page.evaluate(clips => Promise.all(clips.map(clip => new Audio(clip).play())), CLIP_OF_EACH_LEVEL)
 
-const progressRows = async (page: Page) =>
-  Object.entries(await rowsInBrowser(page)).filter(([key]) => key.includes('progress'))
+const savedRows = async (page: Page, part: 'progress' | 'attempts') =>
+  Object.entries(await rowsInBrowser(page)).filter(([key]) => key.includes(part))
 
 /** Grades one card of a unit, waits until that is saved, and goes Home. */
 const studyCard = async (page: Page, url: string) => {
   await page.goto(`${url}?at=flashcards/1/1`)
   await expect(page.getByTestId('card')).toBeVisible()
-  const before = await progressRows(page)
+  const before = await savedRows(page, 'progress')
   await press(page, labels.deck.showAnswer)
   await press(page, /^Knew it/)
-  await expect.poll(() => progressRows(page)).not.toEqual(before)
+  await expect.poll(() => savedRows(page, 'progress')).not.toEqual(before)
   await page.goto(url)
 }
 
@@ -70,6 +70,7 @@ const takeQuiz = async (page: Page) => {
     await press(page, labels.common.next)
   }
   await expect(page).toHaveURL(/\?at=result\//)
+  await expect.poll(() => savedRows(page, 'attempts')).toHaveLength(1)
 }
 
 const saveBackup = async (page: Page): Promise<string> => {
@@ -178,7 +179,7 @@ test('updates on a tap, fetches only what changed, and keeps progress', async ({
   const takeUpdate = () => Promise.all([page.waitForEvent('load'), press(page, labels.offline.takeUpdate)])
   await studyCard(page, host.url)
   await expect(ready(page)).toBeVisible(FILLING)
-  const progress = await progressRows(page)
+  const progress = await savedRows(page, 'progress')
   const fileCount = (await savedFiles(page)).length
 
   await test.step('one clip', async () => {
@@ -242,7 +243,7 @@ test('updates on a tap, fetches only what changed, and keeps progress', async ({
   })
 
   expect(await savedFiles(page)).toHaveLength(fileCount)
-  expect(await progressRows(page)).toEqual(progress)
+  expect(await savedRows(page, 'progress')).toEqual(progress)
   await expectLearning(page, 1)
 })
 
