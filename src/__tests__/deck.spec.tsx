@@ -150,6 +150,17 @@ describe('the deck', () => {
     expect(record(phraseWith('再见！').id)?.box).toBe(box)
   })
 
+  it('takes no swipe that arrives once the next card is face down, and stays usable', async () => {
+    const { record } = await renderApp()
+    await openActivity('Flashcards')
+    await tapId('card-hanzi')
+    await swipe(150)
+    await swipe(150)
+    await touch('Show answer')
+    await wait()
+    expect([textById('card-english'), record('h1-0002')]).toEqual(['Thank you!', undefined])
+  })
+
   it('flips at once with reduced motion', async () => {
     jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true)
     await reviewOf('再见！')

@@ -24,6 +24,8 @@ const Touchable = ({ style, onPress, rapid = false, surface, ...props }: Touchab
     {...(surface ? SURFACE : BUTTON)}
     {...props}
     style={surface ? style : ({ pressed }) => [style, pressed && PRESSED]}
+    // iOS would otherwise turn a key's or a switch's press into a touch.
+    onAccessibilityTap={props.disabled ? undefined : () => onPress()}
     onPress={event => acceptsPress(pointerOf(event), rapid) && onPress()}
   />
 )

@@ -2,13 +2,17 @@ import type { Pointer } from '../../services/pointer'
 
 const REPEAT_MS = 400
 const REPEAT_DISTANCE = 32
+const AFTER_DRAG_MS = 50
 
 let last: (Pointer & { rapid: boolean }) | undefined
-let isDragging = false
+let followsDrag = false
 
 /** A browser ends a drag with a click on the control where it began, which is no press. */
-export const noteDragging = (dragging: boolean): void => {
-  isDragging = dragging
+export const dropClickAfterDrag = (): void => {
+  followsDrag = true
+  setTimeout(() => {
+    followsDrag = false
+  }, AFTER_DRAG_MS)
 }
 
 /**
@@ -19,7 +23,7 @@ export const acceptsPress = (pointer: Pointer | undefined, rapid: boolean): bool
   if (!pointer) {
     return true
   }
-  if (isDragging) {
+  if (followsDrag) {
     return false
   }
   const isRepeat =

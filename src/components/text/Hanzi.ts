@@ -19,6 +19,9 @@ export const UNPADDED = Platform.OS === 'android' ? 'include-font-padding: false
 
 export const CHINESE = { accessibilityLanguage: 'zh-CN', lang: 'zh-CN' }
 
+/** On a phone, Chinese holds unseen characters that steer its line breaks. A screen reader gets it without them. */
+export const plainLabel = (hanzi: string): string | undefined => (Platform.OS === 'web' ? undefined : hanzi)
+
 const scaleLimit = (size: HanziSize): number => Math.max(1, GROWN_SIZE / HANZI_SIZES[size])
 
 export const hanziWidth = (size: HanziSize, textScale: number): number =>

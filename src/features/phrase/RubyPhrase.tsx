@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
 import styled, { css } from 'styled-components/native'
 
 import Touchable from '../../components/controls/Touchable'
@@ -9,6 +10,8 @@ import { RADIUS, SIZE, SPACE } from '../../constants/theme/spacings'
 import type { Word } from '../../models/words'
 import WordPinyin from './WordPinyin'
 import type { MeasuredWord, RubySizes } from './rubyMetrics'
+
+const NOTO_LINE = 1.448
 
 type Sized = { $sizes: RubySizes }
 
@@ -47,9 +50,14 @@ export const heroCharacters = css<Sized>`
   color: ${color('text')};
 `
 
+/** iOS trims a line that is shorter than the font's own from the top, where the others centre it. */
+const dropOnIos = ({ hanzi, hanziLine }: RubySizes): number =>
+  Platform.OS === 'ios' ? (NOTO_LINE * hanzi - hanziLine) / 2 : 0
+
 const Characters = styled.Text.attrs({ ...CHINESE, allowFontScaling: false })<Sized>`
   ${heroCharacters}
   line-height: ${({ $sizes }) => $sizes.hanziLine}px;
+  top: ${({ $sizes }) => dropOnIos($sizes)}px;
 `
 
 const Punctuation = styled(Characters)`

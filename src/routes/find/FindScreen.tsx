@@ -25,7 +25,6 @@ import { searchIndexOf } from './rules/searchIndex'
 const INDEX_DELAY_MS = 50
 
 const UNDER_KEYBOARD = {
-  automaticallyAdjustKeyboardInsets: true,
   keyboardShouldPersistTaps: 'handled',
   // A browser would take the focus away at any scroll, even one back to the top.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',

@@ -5,7 +5,7 @@ import styled from 'styled-components/native'
 import Touchable from '../../../components/controls/Touchable'
 import { Stack } from '../../../components/page/layout'
 import Clauses from '../../../components/text/Clauses'
-import { CHINESE } from '../../../components/text/Hanzi'
+import { CHINESE, plainLabel } from '../../../components/text/Hanzi'
 import Icon from '../../../components/text/Icon'
 import { Caption, Lead } from '../../../components/text/Latin'
 import { SIZE } from '../../../constants/theme/spacings'
@@ -52,6 +52,12 @@ const CardFront = ({
       // A lone line ends in a mark that is mostly blank, which would push it off centre.
       <Characters
         testID='card-hanzi'
+        aria-label={plainLabel(
+          lines
+            .flat()
+            .map(word => word.hanzi)
+            .join(''),
+        )}
         $sizes={sizes}
         style={{ marginTop: top, left: lines.length === 1 ? sizes.hanzi / 4 : 0 }}
       >

@@ -3,7 +3,7 @@ import { Animated, useWindowDimensions } from 'react-native'
 import { PanGestureHandler, type PanGestureHandlerStateChangeEvent, State } from 'react-native-gesture-handler'
 import styled from 'styled-components/native'
 
-import { noteDragging } from '../../../components/controls/doubleTap'
+import { dropClickAfterDrag } from '../../../components/controls/doubleTap'
 import { NATIVE_DRIVER, springToRest, throwTo } from '../../../components/page/motion'
 import { Capitals } from '../../../components/text/Latin'
 import { RADIUS, SPACE } from '../../../constants/theme/spacings'
@@ -39,11 +39,6 @@ const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement =
   const [isDragged, setIsDragged] = useState(false)
   const [thrown, setThrown] = useState<{ turn: unknown; side: number }>()
 
-  useLayoutEffect(() => {
-    noteDragging(isDragged)
-    return () => noteDragging(false)
-  }, [isDragged])
-
   const leave = useEffectEvent((side: number) => throwTo(shift, side * width, LEAVE_MS, () => onSwipe(side > 0)))
   useLayoutEffect(() => {
     if (!thrown || thrown.turn !== turn) {
@@ -52,7 +47,7 @@ const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement =
     const cancel = leave(thrown.side)
     // The next card takes this one's place, in the middle.
     return () => {
-      cancel?.()
+      cancel()
       shift.setValue(0)
       setThrown(undefined)
       setIsDragged(false)
@@ -60,16 +55,20 @@ const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement =
   }, [shift, thrown, turn])
 
   const settle = ({ nativeEvent: { state, translationX, velocityX } }: PanGestureHandlerStateChangeEvent): void => {
+    // A phone can deliver a second flick after the next card has come, face down.
     const side = Math.sign(translationX)
     const [distance, speed] = [side * translationX, side * velocityX]
     const reach = distance + (speed < 0 && speed > -JOLT_SPEED ? 0 : speed * COAST_SECONDS)
+    if (state === State.END) {
+      dropClickAfterDrag()
+    }
     if (state === State.ACTIVE) {
       setIsDragged(true)
-    } else if (state === State.END && distance >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
+    } else if (enabled && state === State.END && distance >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {
       setThrown({ turn, side })
-    } else if (state === State.END || state === State.CANCELLED) {
+    } else if (state === State.END || state === State.CANCELLED || state === State.FAILED) {
       springToRest(shift)
-      setTimeout(() => setIsDragged(false), LEAVE_MS)
+      setIsDragged(false)
     }
   }
 

@@ -68,6 +68,8 @@ const SearchField = ({ isEmpty, onChange }: { isEmpty: boolean; onChange: (text:
         autoCapitalize='none'
         autoComplete='off'
         spellCheck={false}
+        // Android would also turn off the suggestions that Chinese input needs.
+        autoCorrect={Platform.OS === 'android' ? undefined : false}
         enterKeyHint='search'
         disableFullscreenUI
         style={FONT}
