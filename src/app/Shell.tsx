@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react'
 import { AppState, useColorScheme } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 import { ThemeProvider } from 'styled-components/native'
@@ -39,26 +38,24 @@ const Shell = ({ store, onReadAgain }: ShellProps): ReactElement => {
   useEffect(() => watchReducedMotion(), [])
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.band }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider theme={theme}>
-          {typeof store === 'string' ? (
-            <Notice message={labels.notices[store]}>
-              {store === 'packUnreachable' && (
-                <Button label={labels.notices.tryAgain} onPress={() => restartApp?.(onReadAgain)} />
-              )}
-            </Notice>
-          ) : (
-            <Provider store={store}>
-              <StorageGate onReadAgain={onReadAgain}>
-                <Running />
-              </StorageGate>
-              <Toasts />
-            </Provider>
-          )}
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: theme.colors.band }}>
+      <ThemeProvider theme={theme}>
+        {typeof store === 'string' ? (
+          <Notice message={labels.notices[store]}>
+            {store === 'packUnreachable' && (
+              <Button label={labels.notices.tryAgain} onPress={() => restartApp?.(onReadAgain)} />
+            )}
+          </Notice>
+        ) : (
+          <Provider store={store}>
+            <StorageGate onReadAgain={onReadAgain}>
+              <Running />
+            </StorageGate>
+            <Toasts />
+          </Provider>
+        )}
+      </ThemeProvider>
+    </SafeAreaProvider>
   )
 }
 

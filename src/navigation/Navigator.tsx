@@ -5,27 +5,17 @@ import { useTheme } from 'styled-components/native'
 
 import type { RootRoutes } from '../@types/routes'
 import { labels } from '../constants/wording'
-import FillInScreen from '../routes/fill-in/FillInScreen'
-import PatternScreen from '../routes/find/PatternScreen'
-import WordScreen from '../routes/find/WordScreen'
-import FlashcardsScreen from '../routes/flashcards/FlashcardsScreen'
-import LearnScreen from '../routes/learn/LearnScreen'
-import PhraseScreen from '../routes/phrase/PhraseScreen'
-import MistakesScreen from '../routes/quiz/MistakesScreen'
-import QuizScreen from '../routes/quiz/QuizScreen'
-import ResultScreen from '../routes/quiz/ResultScreen'
-import AboutScreen from '../routes/settings/AboutScreen'
-import TodayScreen from '../routes/today/TodayScreen'
-import TonesScreen from '../routes/tones/TonesScreen'
-import WeakScreen from '../routes/weak/WeakScreen'
 import { clockRead } from '../store/clock'
 import { useAppDispatch } from '../store/hooks'
 import Tabs from './Tabs'
 import { followInHistory, stateOnOpening } from './browserHistory'
+import { later, loadLaterScreens } from './later'
 import { stackOptions } from './stackOptions'
 
 const Stack = createStackNavigator<RootRoutes>()
 
+/** Time for Home to be painted. */
+const HEAD_START_MS = 50
 const DOCUMENT_TITLE = { formatter: () => labels.appName }
 
 /** `atHome` ignores the browser's address, which after a crash would lead to the same screen. */
@@ -35,6 +25,10 @@ const Navigator = ({ atHome }: { atHome: boolean }): ReactElement => {
   const base = isDark ? DarkTheme : DefaultTheme
   const navigation = useNavigationContainerRef<RootRoutes>()
   const [initialState] = useState(() => (atHome ? undefined : stateOnOpening()))
+  useEffect(() => {
+    const timer = setTimeout(loadLaterScreens, HEAD_START_MS)
+    return () => clearTimeout(timer)
+  }, [])
   const [isReady, setIsReady] = useState(false)
   useEffect(() => (isReady ? followInHistory(navigation) : undefined), [isReady, navigation])
 
@@ -49,21 +43,21 @@ const Navigator = ({ atHome }: { atHome: boolean }): ReactElement => {
     >
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name='Tabs' component={Tabs} />
-        <Stack.Screen name='Result' component={ResultScreen} />
-        <Stack.Screen name='About' component={AboutScreen} />
-        <Stack.Screen name='Tones' component={TonesScreen} />
-        <Stack.Screen name='Phrase' component={PhraseScreen} />
-        <Stack.Screen name='Word' component={WordScreen} />
-        <Stack.Screen name='Pattern' component={PatternScreen} />
+        <Stack.Screen {...later('Result')} />
+        <Stack.Screen {...later('About')} />
+        <Stack.Screen {...later('Tones')} />
+        <Stack.Screen {...later('Phrase')} />
+        <Stack.Screen {...later('Word')} />
+        <Stack.Screen {...later('Pattern')} />
         {/* Swiping a card to the right must not close its deck. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
-          <Stack.Screen name='Today' component={TodayScreen} />
-          <Stack.Screen name='Learn' component={LearnScreen} />
-          <Stack.Screen name='Weak' component={WeakScreen} />
-          <Stack.Screen name='Flashcards' component={FlashcardsScreen} />
-          <Stack.Screen name='Mistakes' component={MistakesScreen} />
-          <Stack.Screen name='FillIn' component={FillInScreen} />
-          <Stack.Screen name='Quiz' component={QuizScreen} />
+          <Stack.Screen {...later('Today')} />
+          <Stack.Screen {...later('Learn')} />
+          <Stack.Screen {...later('Weak')} />
+          <Stack.Screen {...later('Flashcards')} />
+          <Stack.Screen {...later('Mistakes')} />
+          <Stack.Screen {...later('FillIn')} />
+          <Stack.Screen {...later('Quiz')} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

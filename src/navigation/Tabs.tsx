@@ -2,12 +2,10 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react'
 
 import type { TabRoutes } from '../@types/routes'
-import ProgressScreen from '../routes/progress/ProgressScreen'
-import ReviewScreen from '../routes/review/ReviewScreen'
-import SettingsScreen from '../routes/settings/SettingsScreen'
 import { asleepOutOfView } from './AsleepOutOfView'
 import CourseStack from './CourseStack'
 import TabBar from './TabBar'
+import { later } from './later'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 
@@ -16,9 +14,9 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 const Tabs = (): ReactElement => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen name='Course' component={CourseStack} />
-    <Tab.Screen name='Review' component={ReviewScreen} />
-    <Tab.Screen name='Progress' component={ProgressScreen} layout={asleepOutOfView} />
-    <Tab.Screen name='Settings' component={SettingsScreen} />
+    <Tab.Screen {...later('Review')} />
+    <Tab.Screen {...later('Progress')} layout={asleepOutOfView} />
+    <Tab.Screen {...later('Settings')} />
   </Tab.Navigator>
 )
 

@@ -18,8 +18,9 @@ const LOOKS = {
   disabled: { fill: 'track', text: 'textMuted' },
 } satisfies Record<string, Paint>
 
-const Pill = styled(Touchable)<{ $paint: Paint }>`
+const Pill = styled(Touchable)<{ $paint: Paint; $sharesRow?: boolean }>`
   flex-grow: 1;
+  flex-basis: ${({ $sharesRow }) => ($sharesRow ? 0 : 'auto')};
   max-width: 100%;
   min-height: ${SIZE.button}px;
   padding: ${SPACE.xxs}px ${SPACE.sm}px;
@@ -38,6 +39,8 @@ export type ButtonProps = {
   spokenLabel?: string
   look?: Exclude<keyof typeof LOOKS, 'disabled'>
   disabled?: boolean
+  /** As wide as the others in its row. */
+  sharesRow?: boolean
   testID?: string
 }
 
@@ -48,11 +51,19 @@ const Button = ({
   spokenLabel,
   look = 'primary',
   disabled,
+  sharesRow,
   testID,
 }: ButtonProps): ReactElement => {
   const paint: Paint = LOOKS[disabled ? 'disabled' : look]
   return (
-    <Pill $paint={paint} onPress={onPress} disabled={disabled} aria-label={spokenLabel} testID={testID}>
+    <Pill
+      $paint={paint}
+      $sharesRow={sharesRow}
+      onPress={onPress}
+      disabled={disabled}
+      aria-label={spokenLabel}
+      testID={testID}
+    >
       <Capitals $color={paint.text} $centered>
         {label}
       </Capitals>

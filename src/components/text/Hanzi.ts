@@ -3,6 +3,7 @@ import styled from 'styled-components/native'
 
 import { TYPEFACES, HANZI_SIZES, LINE_HEIGHTS } from '../../constants/theme/fonts'
 import { BaseText } from './Latin'
+import { CHINESE } from './chinese'
 import { textStyle } from './textStyle'
 
 export type HanziSize = keyof typeof HANZI_SIZES
@@ -16,8 +17,6 @@ const GROWN_SIZE = 36
 
 /** Android pads a line to the font's bounding box, which would make it twice as tall. Goes on the outermost text. */
 export const UNPADDED = Platform.OS === 'android' ? 'include-font-padding: false;' : ''
-
-export const CHINESE = { accessibilityLanguage: 'zh-CN', lang: 'zh-CN' }
 
 /** On a phone, Chinese holds unseen characters that steer its line breaks. A screen reader gets it without them. */
 export const plainLabel = (hanzi: string): string | undefined => (Platform.OS === 'web' ? undefined : hanzi)

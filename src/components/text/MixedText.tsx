@@ -4,8 +4,9 @@ import styled from 'styled-components/native'
 import type { ColorRole } from '../../constants/theme/colors'
 import { TYPEFACES } from '../../constants/theme/fonts'
 import Clauses from './Clauses'
-import { CHINESE, UNPADDED } from './Hanzi'
+import { UNPADDED } from './Hanzi'
 import { Body } from './Latin'
+import { CHINESE } from './chinese'
 
 // A run ends at a comma, so that a line can.
 const CHINESE_RUN = /([\u3000-\u303f\u3400-\u9fff\uff00-\uff0b\uff0d-\uffef…]+，?|，)/

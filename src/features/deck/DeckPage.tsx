@@ -1,80 +1,48 @@
 import type { ReactElement } from 'react'
 
-import Button from '../../components/controls/Button'
 import Page from '../../components/page/Page'
-import { labels } from '../../constants/wording'
-import { useKeys } from '../../hooks/useKeys'
 import ExerciseBar from '../exercise/ExerciseBar'
+import DeckButtons from './DeckButtons'
 import DeckNote, { type DeckNoteProps, NOTE_HEIGHT } from './DeckNote'
-import GradeButtons from './GradeButtons'
 import UndoButton from './UndoButton'
 import Flashcard from './card/Flashcard'
-import { type Step, isGraded, positionIn, showsBack, testTurns } from './rules/deck'
-import { type Study, activeDeck } from './rules/study'
+import { positionIn } from './rules/deck'
+import { useTurnInView } from './turnInView'
 import type { ActOnStudy } from './useStudy'
 
-type DeckPageProps = {
-  title: string
-  study: Study
-  step: Step
-  act: ActOnStudy
-  note: DeckNoteProps | undefined
-  /** Closing before any answer has nothing to sum up. */
-  onLeave: () => void
-}
+/** `onLeave` is for closing before any answer, when there is nothing to sum up. */
+type DeckBarProps = { title: string; act: ActOnStudy; onLeave: () => void }
 
-const DeckPage = ({ title, study, step, act, note, onLeave }: DeckPageProps): ReactElement => {
-  const deck = activeDeck(study)
-  const [isTaught, isFaceUp, graded] = [step.role === 'teach', showsBack(deck), isGraded(deck, step)]
-  const answer = (knew: boolean): void => {
-    act({ type: 'answer', knew })
-  }
-  const goOn = (): void => {
-    act(isTaught ? { type: 'answer', knew: true } : { type: 'flip' })
-  }
-  const close = (): void => {
-    if (testTurns(study.deck).length > 0) {
-      act({ type: 'close' })
-    } else {
-      onLeave()
-    }
-  }
-  useKeys({ ' ': goOn, arrowleft: () => answer(false), arrowright: () => answer(true) })
-
+const DeckBar = ({ title, act, onLeave }: DeckBarProps): ReactElement => {
+  const { deck } = useTurnInView()
+  const { current, done, total } = positionIn(deck)
   return (
-    <Page
-      ownScroll
-      slimFooter
-      header={
-        <ExerciseBar
-          title={deck === study.secondLook ? labels.deck.secondLook : title}
-          {...positionIn(deck)}
-          onClose={close}
-        >
-          <UndoButton act={act} disabled={deck.turns.length === 0} />
-        </ExerciseBar>
-      }
-      footer={
-        <>
-          {note && <DeckNote {...note} />}
-          {isFaceUp && !isTaught ? (
-            <GradeButtons card={step.card} graded={graded} onAnswer={answer} />
-          ) : (
-            <Button label={isTaught ? labels.common.next : labels.deck.showAnswer} onPress={goOn} />
-          )}
-        </>
-      }
+    <ExerciseBar
+      title={title}
+      current={current}
+      done={done}
+      total={total}
+      onClose={() => act({ type: 'close' }) ?? onLeave()}
     >
-      <Flashcard
-        step={step}
-        graded={graded}
-        isFaceUp={isFaceUp}
-        reserved={note ? NOTE_HEIGHT : 0}
-        onFlip={goOn}
-        onAnswer={answer}
-      />
-    </Page>
+      <UndoButton act={act} disabled={deck.turns.length === 0} />
+    </ExerciseBar>
   )
 }
+
+const DeckPage = ({ title, act, note, onLeave }: DeckBarProps & { note: DeckNoteProps | undefined }): ReactElement => (
+  <Page
+    ownScroll
+    slimFooter
+    header={<DeckBar title={title} act={act} onLeave={onLeave} />}
+    footer={
+      <>
+        {note && <DeckNote {...note} />}
+        <DeckButtons act={act} />
+      </>
+    }
+  >
+    <Flashcard act={act} reserved={note ? NOTE_HEIGHT : 0} />
+  </Page>
+)
 
 export default DeckPage

@@ -27,14 +27,7 @@ type ExerciseBarProps = {
   children?: ReactNode
 }
 
-const ExerciseBar = ({
-  title,
-  current,
-  done = current - 1,
-  total,
-  onClose,
-  children,
-}: ExerciseBarProps): ReactElement => {
+const ExerciseBar = ({ title, current, done, total, onClose, children }: ExerciseBarProps): ReactElement => {
   const place = { current, total }
   useAnnouncement(formatLabel(labels.common.positionSpoken, place))
   return (
@@ -49,7 +42,7 @@ const ExerciseBar = ({
         </Position>
         {children}
       </TopBar>
-      <ProgressBar thin done={done} total={total} />
+      <ProgressBar thin done={done ?? current - 1} total={total} />
     </>
   )
 }

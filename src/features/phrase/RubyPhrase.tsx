@@ -3,7 +3,8 @@ import { Platform } from 'react-native'
 import styled, { css } from 'styled-components/native'
 
 import Touchable from '../../components/controls/Touchable'
-import { CHINESE, UNPADDED } from '../../components/text/Hanzi'
+import { UNPADDED } from '../../components/text/Hanzi'
+import { CHINESE } from '../../components/text/chinese'
 import { color } from '../../constants/theme'
 import { TYPEFACES } from '../../constants/theme/fonts'
 import { RADIUS, SIZE, SPACE } from '../../constants/theme/spacings'
@@ -84,7 +85,7 @@ const RubyPhrase = ({ words, lines, sizes, selected, onPress }: RubyPhraseProps)
         key={index}
         $selected={isSelected}
         aria-expanded={selected === undefined ? undefined : isSelected}
-        accessibilityLanguage={CHINESE.accessibilityLanguage}
+        accessibilityLanguage='zh-CN'
         onPress={() => onPress(word)}
       >
         <Reading $sizes={sizes}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react'
 import { AppState } from 'react-native'
 
 import type { Phrase } from '../../models/course'
@@ -23,12 +23,17 @@ export const usePhraseSound = (phrase: Phrase, { mayAutoplay, turn, onFailure }:
   const store = useAppStore()
   const navigation = useNavigation()
   const { say, hush } = useSpeaker()
-  const play = (): void => say(phrase, { onFailure })
+  // Read when they are called, so that the buttons keep their handlers and need no redraw for the next phrase.
+  const latest = useRef({ phrase, onFailure })
+  useLayoutEffect(() => {
+    latest.current = { phrase, onFailure }
+  })
+  const playAt = (speed: number): void => say(latest.current.phrase, { speed, onFailure: latest.current.onFailure })
 
   const appear = useEffectEvent(() => {
     const isInView = navigation.isFocused() && AppState.currentState !== 'background'
     if (mayAutoplay && isInView && store.getState().settings.autoplayAudio) {
-      play()
+      playAt(1)
     }
   })
   useEffect(() => {
@@ -36,5 +41,5 @@ export const usePhraseSound = (phrase: Phrase, { mayAutoplay, turn, onFailure }:
     return hush
   }, [hush, phrase, turn])
 
-  return { play, playSlowly: () => say(phrase, { speed: SLOW_SPEED, onFailure }) }
+  return { play: () => playAt(1), playSlowly: () => playAt(SLOW_SPEED) }
 }

@@ -26,6 +26,7 @@ const Below = styled(Stack)`
 type CardBackProps = {
   phrase: Phrase
   layout: CardLayout
+  /** These two come here only where they have no room around the back. */
   tag: ReactNode
   controls: ReactNode
   isTaught: boolean
@@ -46,7 +47,6 @@ const CardBack = (props: CardBackProps): ReactElement => {
 
   return (
     <>
-      {!layout.isTight && tag}
       <View style={{ paddingTop: layout.back.top, paddingBottom: layout.isTight ? SPACE.xxs : SPACE.xs }}>
         <RubyPhrase
           {...layout.back}
@@ -66,7 +66,7 @@ const CardBack = (props: CardBackProps): ReactElement => {
         {patternsOf(course, phrase).map(pattern => (
           <PatternNote key={pattern.id} pattern={pattern} startsOpen={isTaught} />
         ))}
-        {layout.isTight && tag}
+        {tag}
         {isTaught && <FirstHint isTaught />}
       </Below>
     </>

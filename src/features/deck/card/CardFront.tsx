@@ -1,23 +1,19 @@
 import Ear from 'lucide-static/icons/ear.svg'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import styled from 'styled-components/native'
 
-import Touchable from '../../../components/controls/Touchable'
 import { Stack } from '../../../components/page/layout'
 import Clauses from '../../../components/text/Clauses'
-import { CHINESE, plainLabel } from '../../../components/text/Hanzi'
+import { plainLabel } from '../../../components/text/Hanzi'
 import Icon from '../../../components/text/Icon'
 import { Caption, Lead } from '../../../components/text/Latin'
+import { CHINESE } from '../../../components/text/chinese'
 import { SIZE } from '../../../constants/theme/spacings'
 import { labels } from '../../../constants/wording'
 import { heroCharacters } from '../../phrase/RubyPhrase'
 import { type RubySizes, rubyLineHeight } from '../../phrase/rubyMetrics'
 import type { FaceLayout } from '../rules/cardLayout'
 import FirstHint from './FirstHint'
-
-const Front = styled(Touchable)`
-  flex-grow: 1;
-`
 
 // Each line stands where the back has it, under the space that its pinyin will take.
 const Characters = styled.Text.attrs({ ...CHINESE, allowFontScaling: false })<{ $sizes: RubySizes }>`
@@ -31,18 +27,10 @@ const Rest = styled(Stack)<{ $middle?: boolean }>`
   justify-content: ${({ $middle }) => ($middle ? 'center' : 'flex-end')};
 `
 
-type CardFrontProps = { layout: FaceLayout; tag: ReactNode; isHeardOnly: boolean; isMuted: boolean; onFlip: () => void }
+type CardFrontProps = { layout: FaceLayout; isHeardOnly: boolean; isMuted: boolean }
 
-// A surface, not a button: keys and screen readers have "Show answer".
-const CardFront = ({
-  layout: { sizes, lines, top },
-  tag,
-  isHeardOnly,
-  isMuted,
-  onFlip,
-}: CardFrontProps): ReactElement => (
-  <Front surface onPress={onFlip}>
-    {tag}
+const CardFront = ({ layout: { sizes, lines, top }, isHeardOnly, isMuted }: CardFrontProps): ReactElement => (
+  <>
     {isHeardOnly ? (
       <Rest $middle $centered>
         <Icon drawing={Ear} color='learning' size={SIZE.play} />
@@ -70,7 +58,7 @@ const CardFront = ({
         {isMuted ? labels.sound.muted : labels.deck.tapToFlip}
       </Caption>
     </Rest>
-  </Front>
+  </>
 )
 
 export default CardFront

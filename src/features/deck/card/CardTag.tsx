@@ -4,13 +4,16 @@ import { Row } from '../../../components/page/layout'
 import { Caption } from '../../../components/text/Latin'
 import Tag from '../../../components/text/Tag'
 import { formatLabel, labels } from '../../../constants/wording'
-import type { Step } from '../rules/deck'
+import { useTurnInView } from '../turnInView'
 
 const UNGRADED = { teach: labels.deck.teach, test: labels.deck.practice, repeat: labels.deck.repeat }
 
-type CardTagProps = { step: Step; graded: boolean; isFaceUp: boolean }
-
-const CardTag = ({ step: { card, role }, graded, isFaceUp }: CardTagProps): ReactElement => {
+const CardTag = (): ReactElement => {
+  const {
+    step: { card, role },
+    graded,
+    isFaceUp,
+  } = useTurnInView()
   const box = graded ? (card.record?.box ?? 0) : undefined
   const standing = box ? formatLabel(labels.common.box, { box }) : labels.deck.new
   return (

@@ -1,7 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react'
 import { ScrollView } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import styled from 'styled-components/native'
 
+import Touchable from '../../../components/controls/Touchable'
 import { usePageRoom } from '../../../components/page/frame'
 import { KEYBOARD_SCROLL, surface } from '../../../components/page/layout'
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
@@ -15,16 +17,19 @@ import { useIsMuted } from '../../phrase/useIsMuted'
 import { usePhraseSound } from '../../phrase/usePhraseSound'
 import { cardPadding, isCompact, layOutCard } from '../rules/cardLayout'
 import type { Step } from '../rules/deck'
+import { useTurnInView } from '../turnInView'
+import type { ActOnStudy } from '../useStudy'
 import CardBack from './CardBack'
 import CardFront from './CardFront'
 import CardTag from './CardTag'
-import Flip from './Flip'
 import FrontSwitch from './FrontSwitch'
 import Swipe from './Swipe'
+import { SwingingView } from './swing'
+import { useFlip } from './useFlip'
 
 const FILLS_CARD = { flexGrow: 1 }
 
-const Table = styled.View<{ $padding: number }>`
+const Table = styled(GestureHandlerRootView)<{ $padding: number }>`
   flex: 1;
   width: 100%;
   max-width: ${SIZE.column}px;
@@ -32,7 +37,7 @@ const Table = styled.View<{ $padding: number }>`
   padding: ${({ $padding }) => $padding}px;
 `
 
-const Face = styled.View<{ $padding: number }>`
+const Face = styled(SwingingView)<{ $padding: number }>`
   ${surface}
   flex: 1;
   gap: ${SPACE.xs}px;
@@ -40,18 +45,17 @@ const Face = styled.View<{ $padding: number }>`
   border-radius: ${RADIUS.sheet}px;
 `
 
-type FlashcardProps = {
-  step: Step
-  graded: boolean
-  isFaceUp: boolean
-  /** The height that something else takes from the page. */
-  reserved: number
-  onFlip: () => void
-  onAnswer: (knew: boolean) => void
-}
+// A surface, not a button: keys and screen readers have "Show answer".
+const Content = styled(Touchable).attrs({ surface: true })`
+  flex-grow: 1;
+`
+
+/** `reserved` is the height that something else takes from the page. */
+type FlashcardProps = { act: ActOnStudy; reserved: number }
 
 /** Stays mounted from turn to turn, so that the next card only changes its text. The back exists only while face up. */
-const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: FlashcardProps): ReactElement => {
+const Flashcard = ({ act, reserved }: FlashcardProps): ReactElement => {
+  const { step, isFaceUp } = useTurnInView()
   const { phrase } = step.card
   const page = usePageRoom()
   const room = { width: page.width, height: page.height - (useIsSideways() ? 0 : reserved) }
@@ -67,9 +71,11 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
   const scroller = useRef<ScrollView>(null)
   const onScroll = useScrollReset(isFaceUp && step, () => scroller.current?.scrollTo({ y: 0, animated: false }))
 
+  const flip = useFlip(step, isFaceUp)
+
   const openWord = isFaceUp && opened?.step === step ? opened.word : undefined
   const isTaught = step.role === 'teach'
-  const tag = <CardTag step={step} graded={graded} isFaceUp={isFaceUp} />
+  const isTagLast = isFaceUp && layout.isTight
   const controls = (
     <SoundControls small={isCompact(room)} {...sound}>
       {!isTaught && <FrontSwitch />}
@@ -85,16 +91,17 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
 
   return (
     <Table $padding={padding}>
-      <Swipe turn={step} enabled={isFaceUp && !isTaught} onSwipe={onAnswer}>
-        <Flip turn={step} isFaceUp={isFaceUp}>
-          <Face testID='card' $padding={padding}>
-            <ScrollView ref={scroller} onScroll={onScroll} contentContainerStyle={FILLS_CARD} {...KEYBOARD_SCROLL}>
+      <Swipe turn={step} enabled={isFaceUp && !isTaught} onSwipe={knew => act({ type: 'answer', knew })}>
+        <Face {...flip} testID='card' $padding={padding}>
+          <ScrollView ref={scroller} onScroll={onScroll} contentContainerStyle={FILLS_CARD} {...KEYBOARD_SCROLL}>
+            <Content onPress={() => act({ type: 'flip' })}>
+              {!isTagLast && <CardTag />}
               {isFaceUp ? (
                 <CardBack
                   key={phrase.id}
                   phrase={phrase}
                   layout={layout}
-                  tag={tag}
+                  tag={isTagLast && <CardTag />}
                   controls={controlsScroll && controls}
                   isTaught={isTaught}
                   openWord={openWord}
@@ -104,16 +111,14 @@ const Flashcard = ({ step, graded, isFaceUp, reserved, onFlip, onAnswer }: Flash
               ) : (
                 <CardFront
                   layout={layout.front}
-                  tag={tag}
                   isHeardOnly={listenFirst && !isMuted && unheard !== step}
                   isMuted={isMuted}
-                  onFlip={onFlip}
                 />
               )}
-            </ScrollView>
-            {!controlsScroll && controls}
-          </Face>
-        </Flip>
+            </Content>
+          </ScrollView>
+          {!controlsScroll && controls}
+        </Face>
       </Swipe>
     </Table>
   )

@@ -1,5 +1,14 @@
 import type { Card } from '../../../models/schedule'
-import { type Deck, type DeckAction, type DeckKind, createDeck, deckReducer, missedCards, stepInView } from './deck'
+import {
+  type Deck,
+  type DeckAction,
+  type DeckKind,
+  createDeck,
+  deckReducer,
+  missedCards,
+  stepInView,
+  testTurns,
+} from './deck'
 
 /** One sitting: a deck, its summary, and any ungraded second look at its misses. */
 export type Study = { deck: Deck; secondLook: Deck | undefined }
@@ -34,6 +43,10 @@ export const studyReducer = (study: Study, action: StudyAction): Study => {
   }
   if (action.type === 'revise') {
     return { deck: deckReducer(deck, action), secondLook }
+  }
+  if (action.type === 'close' && testTurns(deck).length === 0) {
+    // There is nothing to sum up.
+    return study
   }
   const active = action.type === 'carryOn' ? deck : activeDeck(study)
   const changed = deckReducer(active, action)

@@ -1,0 +1,11 @@
+import * as screens from './laterScreens'
+
+type Screens = typeof screens
+
+/** Props for a screen whose code runs only when it is first opened. Metro defers each import until its first use. */
+export const later = <Name extends keyof Screens>(name: Name): { name: Name; getComponent: () => Screens[Name] } => ({
+  name,
+  getComponent: () => screens[name],
+})
+
+export const loadLaterScreens = (): void => undefined
