@@ -1,7 +1,7 @@
 import { type Page, expect } from '@playwright/test'
 import axe from 'axe-core'
 
-import { open, press, test } from './support/app'
+import { test } from './support/app'
 import { tour } from './support/tour'
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']

@@ -10,7 +10,7 @@ import Shell, { type Obstacle } from './Shell'
 
 /** Where the app cannot start, the saved progress is not even read. */
 export const openStore = (content: unknown, storage: DeviceStorage): AppStore | Obstacle => {
-  if (!canBeSoleWriter) {
+  if (!canBeSoleWriter()) {
     return 'insecure'
   }
   if (content instanceof Error) {

@@ -5,6 +5,7 @@ type Screens = typeof screens
 /** Props for a screen whose code runs only when it is first opened. Metro defers each import until its first use. */
 export const later = <Name extends keyof Screens>(name: Name): { name: Name; getComponent: () => Screens[Name] } => ({
   name,
+  // eslint-disable-next-line import-x/namespace -- the type checks the name
   getComponent: () => screens[name],
 })
 

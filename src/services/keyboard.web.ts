@@ -1,4 +1,4 @@
-export const hasKeyboard = matchMedia('(hover: hover)').matches
+export const hasKeyboard = (): boolean => matchMedia('(hover: hover)').matches
 
 // Space and Enter belong to a button that was reached with Tab, but not to one that was merely clicked last.
 let isTabbing = false

@@ -2,7 +2,7 @@
 const PATIENCE_MS = 400
 
 /** A browser has locks only over HTTPS and on localhost. */
-export const canBeSoleWriter = 'locks' in navigator
+export const canBeSoleWriter = (): boolean => 'locks' in navigator
 
 /** Resolves once no other tab has the app open. The lock is held until this tab closes. */
 export const becomeSoleWriter = (onWait: () => void): Promise<void> =>

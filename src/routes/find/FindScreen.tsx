@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-static/icons/arrow-left.svg'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 import { FlatList, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -34,7 +34,9 @@ const UNDER_KEYBOARD = {
 const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => {
   const course = useAppSelector(selectCourse)
   const studied = useAppSelector(selectStudiedPhrases)
-  const [text, setText] = useState('')
+  const [typed, setTyped] = useState('')
+  // The field shows each letter at once, and a fast typist skips the results in between.
+  const text = useDeferredValue(typed)
   const [keyboard, insets] = [useKeyboardHeight(), useSafeAreaInsets()]
   useEffect(() => {
     const timer = setTimeout(() => searchIndexOf(course), INDEX_DELAY_MS)
@@ -74,7 +76,7 @@ const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => 
       header={
         <TopBar ground='band'>
           <IconButton drawing={ArrowLeft} label={labels.common.back} color='onBand' onPress={navigation.goBack} />
-          <SearchField isEmpty={text === ''} onChange={setText} />
+          <SearchField isEmpty={typed === ''} onChange={setTyped} />
         </TopBar>
       }
     >

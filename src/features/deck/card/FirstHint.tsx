@@ -14,7 +14,7 @@ const FirstHint = ({ isTaught }: { isTaught?: boolean }): ReactElement | false =
   useAppSelector(state => selectStudiedCount(state) < CARDS_WITH_HINT) && (
     <Note>
       <Caption $color='text'>{isTaught ? labels.deck.teachHint : labels.deck.hint}</Caption>
-      {hasKeyboard && !isTaught && <Caption>{labels.deck.keys}</Caption>}
+      {hasKeyboard() && !isTaught && <Caption>{labels.deck.keys}</Caption>}
     </Note>
   )
 

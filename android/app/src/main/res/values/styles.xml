@@ -4,8 +4,8 @@
         <item name="android:windowBackground">@color/navy</item>
         <!-- Every screen is navy at the top, so the icons are light by day too. A "light" bar has dark icons. -->
         <item name="android:windowLightStatusBar">false</item>
-        <!-- From the template: the default background of a text field can crash. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- The default background of a text field can crash React Native, and ours draws its own. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
 
     <style name="LaunchTheme" parent="AppTheme">
