@@ -4,7 +4,7 @@ import type { StackScreenProps } from '@react-navigation/stack'
 import type { UnitRef } from '../models/course'
 
 /** In both stacks, so that they open over a card as well as inside the Home tab. */
-export type LookupRoutes = {
+type LookupRoutes = {
   Phrase: { id: string }
   Word: { id: string }
   Pattern: { id: string }

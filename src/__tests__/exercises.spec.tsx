@@ -113,6 +113,7 @@ describe('a quiz', () => {
     await openActivity('Quiz')
     const missed = (await takeQuiz(8)).slice(8)
     await tapButton('Review mistakes')
+    expect(button('Practise without grading')).toBeOnTheScreen()
     expect([await grade(true), await grade(true)]).toEqual(missed)
     await tapButton('Done')
     expect(screen.getByText('80%')).toBeOnTheScreen()

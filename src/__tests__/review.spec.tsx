@@ -159,6 +159,17 @@ describe('a review', () => {
     expect(textById('position')).toBe(pause > DAY ? '1 / 31' : '1 / 30')
   })
 
+  it("drops its summary when the learner has gone Home by way of Today's step", async () => {
+    await renderApp({ learner: { records: [...due(3, NOW + 50_000).slice(1), ...due(1)] } })
+    await tapId('tab-review')
+    await grade(true)
+    await tapButton('Review 2 phrases')
+    await tapButton('Close')
+    await wait(60_000)
+    await tapId('tab-review')
+    expect(textById('position')).toBe('1 / 2')
+  })
+
   it('brings back first a phrase that was answered under a clock a year ahead', async () => {
     const app = await renderApp({ learner: { records: [recordOf('h2-0001', 3, NOW + 365 * DAY)] } })
     await restartApp(app)

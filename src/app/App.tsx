@@ -14,7 +14,7 @@ export const openStore = (content: unknown, storage: DeviceStorage): AppStore | 
     return 'insecure'
   }
   if (content instanceof Error) {
-    return 'packUnreachable'
+    return 'notFetched'
   }
   const course = loadCourse(content)
   return course ? createStore(course, storage) : 'corruptPack'

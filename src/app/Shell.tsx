@@ -18,7 +18,7 @@ import StorageGate from './StorageGate'
 import Toasts from './Toasts'
 import { useClock } from './useClock'
 
-export type Obstacle = 'insecure' | 'packUnreachable' | 'corruptPack'
+export type Obstacle = 'insecure' | 'notFetched' | 'corruptPack'
 
 const Running = (): ReactElement => {
   const { retrySaving } = useAppStore()
@@ -42,7 +42,7 @@ const Shell = ({ store, onReadAgain }: ShellProps): ReactElement => {
       <ThemeProvider theme={theme}>
         {typeof store === 'string' ? (
           <Notice message={labels.notices[store]}>
-            {store === 'packUnreachable' && (
+            {store === 'notFetched' && (
               <Button label={labels.notices.tryAgain} onPress={() => restartApp?.(onReadAgain)} />
             )}
           </Notice>

@@ -6,7 +6,7 @@ import { clockRead } from '../store/clock'
 import { useAppStore } from '../store/hooks'
 import { selectNextDueTime } from '../store/schedule'
 
-// Also catches a changed clock. No answer makes a phrase due sooner than this.
+// Often enough to notice a changed clock, and to set the timer for a phrase that was just answered.
 const LONGEST_WAIT_MS = 60_000
 
 /** Keeps the store's clock true: on foreground, when the day turns, and at the moment the next phrase falls due. */

@@ -6,6 +6,7 @@ import { dayEntrySchema } from './dayLog'
 import { isoTime } from './fields'
 import { type LearnerData, dayLogOf, entriesOf, progressOf } from './learnerData'
 import { packAttempt, unpackAttempt } from './packedAttempt'
+import { parseJson } from './parseJson'
 import { attemptSchema, roundSchema } from './quiz'
 import { settingsSchema } from './settings'
 
@@ -13,6 +14,9 @@ const APP = 'chinese-phrase-learning'
 const VERSION = 1
 
 export const LARGEST_BACKUP_BYTES = 50_000_000
+
+/** Android could write a longer row, but never read it back. */
+const LONGEST_ROW = 600_000
 
 const labelSchema = v.object({ app: v.literal(APP), version: v.number() })
 
@@ -25,12 +29,12 @@ const fileSchema = v.object({
   attempts: v.array(attemptSchema),
   rounds: v.array(roundSchema),
   days: v.array(dayEntrySchema),
-  setAside: v.record(v.string(), v.string()),
+  setAside: v.record(v.string(), v.pipe(v.string(), v.maxLength(LONGEST_ROW))),
 })
 
 export type Backup = { savedAt: string; data: LearnerData }
 
-export type BackupFault = 'notBackup' | 'notUtf8' | 'cutShort' | 'newer' | 'damaged'
+type BackupFault = 'notBackup' | 'notUtf8' | 'cutShort' | 'newer' | 'damaged'
 
 /** With the time in it, as Android does not empty an older file of the same name. */
 export const backupName = (savedAt: string): string => `hsk-phrases-${dayjs(savedAt).format('YYYY-MM-DD-HHmmss')}.json`
@@ -62,10 +66,8 @@ const whyNotJson = (text: string): BackupFault => {
 export const readBackup = (file: string): Backup | BackupFault => {
   // Trimming takes a BOM too.
   const text = file.trim()
-  let json: unknown
-  try {
-    json = JSON.parse(text)
-  } catch {
+  const json = parseJson(text)
+  if (json === undefined) {
     return whyNotJson(text)
   }
   if (!v.is(labelSchema, json)) {

@@ -27,6 +27,10 @@ export type PhraseProgress = v.InferOutput<typeof recordSchema>
 
 export type Answer = { phraseId: string; correct: boolean; at: string }
 
+/** When the phrase was last answered, or 0. */
+export const answerTimeOf = (record: PhraseProgress | undefined): number =>
+  record?.lastSeenAt ? Date.parse(record.lastSeenAt) : 0
+
 export const boxAfter = (record: PhraseProgress | undefined, correct: boolean): Box =>
   correct ? (Math.min((record?.box ?? 0) + 1, TOP_BOX) as Box) : 1
 

@@ -30,7 +30,7 @@ export const NO_DATA: LearnerData = {
   setAside: {},
 }
 
-type Groups<Entry> = Record<string, Record<string, Entry>>
+export type Groups<Entry> = Record<string, Record<string, Entry>>
 
 const grouped = <Entry>(entries: Entry[], keyOf: (entry: Entry) => string, groupOf: (key: string) => string) => {
   const groups: Groups<Entry> = {}

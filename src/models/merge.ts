@@ -2,10 +2,8 @@ import sortBy from 'lodash/sortBy'
 import sumBy from 'lodash/sumBy'
 import uniqBy from 'lodash/uniqBy'
 
-import type { PhraseProgress } from './boxes'
+import { answerTimeOf } from './boxes'
 import { type LearnerData, dayLogOf, entriesOf, progressOf } from './learnerData'
-
-const answerTime = (record: PhraseProgress): number => Date.parse(record.lastSeenAt ?? '') || 0
 
 const answerCount = (data: LearnerData): number => sumBy(entriesOf(data.progress), 'seenCount')
 
@@ -24,7 +22,7 @@ export const mergeData = (own: LearnerData, other: LearnerData): LearnerData => 
       ? { ...other.settings, lastBackupAt: own.settings.lastBackupAt ?? other.settings.lastBackupAt }
       : own.settings,
   // Sorted so that the winner comes last, and takes the place.
-  progress: progressOf(sortBy([...entriesOf(other.progress), ...entriesOf(own.progress)], ['seenCount', answerTime])),
+  progress: progressOf(sortBy([...entriesOf(other.progress), ...entriesOf(own.progress)], ['seenCount', answerTimeOf])),
   days: dayLogOf(sortBy([...entriesOf(other.days), ...entriesOf(own.days)], 'answers')),
   attempts: eachOnce(own.attempts, other.attempts),
   rounds: eachOnce(own.rounds, other.rounds),

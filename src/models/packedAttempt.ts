@@ -7,10 +7,16 @@ import { OPTION_COUNT, QUESTION_TYPES, type QuizAnswer, type QuizAttempt, attemp
 /** Type, chosen index, correct index, then the four options: h3-0142 is 30142. */
 type PackedAnswer = [type: number, chosenIndex: number, correctIndex: number, ...options: number[]]
 
+const LEVEL_PLACE = 10_000
+/** An id has one digit for its level. */
+const FIRST_IMPOSSIBLE_ID = 100_000
+
+const isSmallCount = (value: unknown): boolean => isCount(value) && (value as number) < FIRST_IMPOSSIBLE_ID
+
 const isPackedAnswer = (value: unknown): boolean =>
   Array.isArray(value) &&
   value.length === 3 + OPTION_COUNT &&
-  value.every(isCount) &&
+  value.every(isSmallCount) &&
   value[0] < QUESTION_TYPES.length &&
   value[1] < OPTION_COUNT &&
   value[2] < OPTION_COUNT
@@ -22,8 +28,6 @@ export const packedAttemptSchema = v.object({
 
 /** Attempts stay packed in memory too, so that years of them cost little at start-up. */
 export type PackedAttempt = v.InferOutput<typeof packedAttemptSchema>
-
-const LEVEL_PLACE = 10_000
 
 export const packAttempt = (attempt: QuizAttempt): PackedAttempt => ({
   ...attempt,

@@ -1,6 +1,6 @@
 import sum from 'lodash/sum'
 
-import { BOXES, INTERVAL_DAYS, MASTERED_BOX, type PhraseProgress } from './boxes'
+import { BOXES, INTERVAL_DAYS, MASTERED_BOX, type PhraseProgress, answerTimeOf } from './boxes'
 import type { Phrase } from './course'
 import type { UnitRecords } from './learnerData'
 import { answeredToday, endOfStudyDay } from './studyDay'
@@ -30,7 +30,7 @@ export const scheduleUnit = (records: UnitRecords, phrasesById: Map<string, Phra
   Object.values(records).forEach(record => {
     const phrase = phrasesById.get(record.phraseId)
     if (phrase && record.dueAt !== null && record.box > 0) {
-      const answerTime = record.lastSeenAt === null ? 0 : Date.parse(record.lastSeenAt)
+      const answerTime = answerTimeOf(record)
       cards.push({ phrase, record, dueTime: Date.parse(record.dueAt), answerTime })
       boxCounts[record.box] = (boxCounts[record.box] ?? 0) + 1
       lastAnswerTime = Math.max(lastAnswerTime, answerTime)
@@ -92,14 +92,14 @@ export const forecast = (units: UnitSchedule[], now: number, days = FORECAST_DAY
   ).map((total, day, totals) => total - (totals[day - 1] ?? 0))
 
 /** One sitting's worth: those latest relative to their interval, so that a fresh miss does not wait behind a backlog. */
-export const latestFirst = (cards: Scheduled[], now: number): Scheduled[] =>
+export const sittingOf = (cards: Scheduled[], now: number): Scheduled[] =>
   cards
     .map(card => ({ card, lateness: (now - card.dueTime) / INTERVAL_DAYS[card.record.box] }))
     .sort((a, b) => b.lateness - a.lateness)
     .slice(0, REVIEW_SIZE)
     .map(({ card }) => card)
 
-export const mostOverdue = (units: UnitSchedule[], now: number): Scheduled[] => latestFirst(dueBy(units, now), now)
+export const mostOverdue = (units: UnitSchedule[], now: number): Scheduled[] => sittingOf(dueBy(units, now), now)
 
 export const weakPhrases = (units: UnitSchedule[]): Scheduled[] =>
   units

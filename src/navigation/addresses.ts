@@ -36,6 +36,7 @@ const CONFIG = {
 const HOME: Place = { name: 'Home' }
 const TABS: ScreenName[] = ['Review', 'Progress', 'Settings']
 const IN_HOME_TAB: ScreenName[] = ['Home', 'Level', 'Unit', 'Find', 'Phrase', 'Word', 'Pattern']
+const TAB_BENEATH: Partial<Record<ScreenName, Place>> = { About: { name: 'Settings' }, Weak: { name: 'Progress' } }
 const EXERCISES: ScreenName[] = ['Today', 'Learn', 'Flashcards', 'Weak', 'FillIn', 'Quiz', 'Mistakes']
 
 export const isTab = ({ name }: Place): boolean => TABS.includes(name)
@@ -69,7 +70,10 @@ export const stateAt = (place: Place): InitialState => {
     ...(unit === undefined ? [] : [{ name: 'Unit', params: { level, unit } } as const]),
   ]
   const course = { routes: isInHomeTab && way.at(-1)?.name !== place.name ? [...way, place] : way }
-  const tabs = { name: 'Tabs', state: { routes: [isTab(place) ? place : { name: 'Course', state: course }] } }
+  const tabs = {
+    name: 'Tabs',
+    state: { routes: [isTab(place) ? place : (TAB_BENEATH[place.name] ?? { name: 'Course', state: course })] },
+  }
   return { routes: isInHomeTab || isTab(place) ? [tabs] : [tabs, place] }
 }
 

@@ -26,9 +26,11 @@ export const followInHistory = (navigation: NavigationContainerRef<RootRoutes>):
     }
     const [depth, address] = [appDepth(), addressOf(navigation.getRootState())]
     const url = location.pathname + (address && PREFIX + address)
-    if (depthInHistory() > depth) {
+    // A browser keeps only so many entries, and ignores a jump past the oldest.
+    const distance = depthInHistory() - depth
+    if (distance > 0 && distance < history.length) {
       isRewinding = true
-      history.go(depth - depthInHistory())
+      history.go(-distance)
       return
     }
     while (depthInHistory() < depth) {
@@ -49,6 +51,8 @@ export const followInHistory = (navigation: NavigationContainerRef<RootRoutes>):
   const stepForward = (place: Place): void => {
     if (isTab(place)) {
       navigation.navigate('Tabs', { screen: place.name as keyof TabRoutes })
+    } else if (depthInHistory() > appDepth() + 1 && !isExercise(place)) {
+      navigation.resetRoot(stateAt(place) as Parameters<typeof navigation.resetRoot>[0])
     } else if (!isExercise(place) && place.name !== 'Home') {
       navigation.dispatch(StackActions.push(place.name, place.params))
     }

@@ -29,7 +29,7 @@ const screenNamed = memoize((name: keyof Screens): ComponentType => {
     }, [])
     if (loaded instanceof Error) {
       return (
-        <Notice message={labels.notices.packUnreachable}>
+        <Notice message={labels.notices.notFetched}>
           <Button label={labels.notices.tryAgain} onPress={() => window.location.reload()} />
         </Notice>
       )

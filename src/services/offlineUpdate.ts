@@ -1,7 +1,7 @@
 import { SCOPE, ask, settled } from './offlineWorker'
 
-// Only the tab that saves progress offers an update. Any other is waiting for its turn, and would get it as that
-// tab reloads: with old code, and in the learner's way. So it reloads too, and stands back until that tab is up again.
+// When the active tab reloads for an update, a waiting tab would take the lock and run on with old code.
+// So a waiting tab reloads too, and asks for the lock only once the active tab is up again.
 
 /** Kept as the window's name, which outlasts a reload and needs no storage. */
 const STANDING_BACK = 'standing-back'

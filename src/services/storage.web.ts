@@ -11,7 +11,11 @@ export const deviceStorage: DeviceStorage = {
   setItem: (key, value) => set(key, value, rows),
   removeItem: key => del(key, rows),
   former: {
-    getAllKeys: async () => Object.keys(localStorage),
+    // A browser that denies the page localStorage has nothing there to move.
+    getAllKeys: () =>
+      Promise.resolve()
+        .then(() => Object.keys(localStorage))
+        .catch(() => []),
     getItem: async key => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async key => localStorage.removeItem(key),

@@ -50,15 +50,16 @@ export const createStore = (course: Course, storage: DeviceStorage, { hasChecks 
 
   const read = async (): Promise<SavedState> => {
     await becomeSoleWriter(() => store.dispatch(otherTabFound()))
-    const { data, generation, damage, mayBeReset, isMigrated } = await readStorage(storage, saved =>
+    const { data, generation, damage, mayBeReset, needsReplacing } = await readStorage(storage, saved =>
       withDayLog(saved, course, Date.now()),
     )
+    writer.startBeside(generation)
     if (damage.length > 0) {
       // Nothing is written until the learner has seen this and carries on.
       store.dispatch(damageFound({ damage, mayBeReset }))
       return { ...data, generation: NOTHING_SAVED.generation }
     }
-    if (isMigrated) {
+    if (needsReplacing) {
       return { ...data, generation: uuid() }
     }
     const stored = { ...data, generation: generation ?? NOTHING_SAVED.generation }

@@ -1,4 +1,4 @@
-type Groups<Entry> = Record<string, Record<string, Entry>>
+import type { Groups } from '../models/learnerData'
 
 const without = <Value>(values: Record<string, Value>, key: string): Record<string, Value> => {
   const { [key]: removed, ...others } = values

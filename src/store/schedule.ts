@@ -10,7 +10,7 @@ import {
   countBoxes,
   countDue,
   forecast,
-  latestFirst,
+  sittingOf,
   leftToday,
   masteryOf,
   mostOverdue,
@@ -75,7 +75,7 @@ export const selectReviewsLeft = (state: RootState): { left: number; dueNow: num
 /** One sitting of today's reviews, those that are due now first. */
 export const dealToday = (state: RootState, shuffle: Shuffle): Card[] => {
   const { dueNow, later } = selectLeftToday(state)
-  const sitting = latestFirst([...dueNow, ...later], state.clock)
+  const sitting = sittingOf([...dueNow, ...later], state.clock)
   return [...shuffle(sitting.slice(0, dueNow.length)), ...shuffle(sitting.slice(dueNow.length))]
 }
 

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/keyValueStorage'
 
-export type Operation = keyof KeyValueStorage
+type Operation = keyof KeyValueStorage
 
 export type MemoryStorage = KeyValueStorage & {
   rows: Map<string, string>

@@ -4,7 +4,7 @@ import { findClashes } from './lookalikes'
 import { buildLevels } from './pack'
 
 /** `warnings` say which levels were left out, and what would stop the whole course's build. */
-export type Draft = { pack: Pack; warnings: string[] }
+type Draft = { pack: Pack; warnings: string[] }
 
 /** A pack in which only the `needed` levels have to build: another that does not is left out. */
 export const buildDraft = (course: CourseSource, needed: LevelSource[]): Draft => {

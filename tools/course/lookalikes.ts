@@ -6,7 +6,7 @@ import { fieldsOf, readEach, readRows } from './sourceFile'
 import * as kinds from './typing'
 
 /** A word that is written one way here and another way elsewhere in the course. */
-export type Clash = { levels: number[]; message: string }
+type Clash = { levels: number[]; message: string }
 
 /** A word, or a run of words between two punctuation marks, where it stands. */
 type Use = { level: number; place: string; segments: string[]; pinyin: string; reading: string }

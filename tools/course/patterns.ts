@@ -3,7 +3,7 @@ import { check, fieldsOf, readEach, readRows } from './sourceFile'
 import * as kinds from './typing'
 
 /** By id, in the file's order. */
-export type Patterns = Map<string, Pattern>
+type Patterns = Map<string, Pattern>
 
 const FIELDS = { id: kinds.code, level: kinds.code, form: kinds.chinese, name: kinds.english, note: kinds.english }
 const MOST_PER_PHRASE = 2

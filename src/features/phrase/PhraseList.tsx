@@ -20,7 +20,7 @@ type PhraseListProps = Partial<FlatListProps<ListedPhrase>> & {
   scrollKey?: string
 }
 
-/** Phrases that open on a tap, and play where they stand. Rows go by place, so that other phrases reuse them. */
+/** Phrases that open on a tap, and play where they stand. Rows are keyed by position, so new results reuse them. */
 const PhraseList = ({ entries, rowTestID, scrollKey, ...list }: PhraseListProps): ReactElement => {
   const { openPhrase } = useCourseNavigation()
   const { say } = useSpeaker()

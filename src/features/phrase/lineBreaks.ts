@@ -6,6 +6,8 @@ import type { WrittenWord } from '../../models/words'
 const BALANCE_STEP = 8
 /** These lean on the word before them, and would look lost at the start of a line. */
 const LEANING = new Set('的地得了着过吗呢吧啊个')
+/** A number or a pointer, which its measure word follows. */
+const COUNTS = /^[一二两三四五六七八九十百千万几半这那哪每]+$/
 
 export const endsClause = ({ hanzi, segment }: WrittenWord): boolean => hanzi.length > segment.length
 
@@ -21,7 +23,10 @@ const splitBefore = <Word>(words: Word[], startsGroup: (word: Word, previous: Wo
 }
 
 const unbreakable = <Word extends WrittenWord>(words: Word[]): Word[][] =>
-  splitBefore(words, ({ segment }) => !LEANING.has(segment))
+  splitBefore(
+    words,
+    ({ segment }, previous) => !LEANING.has(segment) && !(segment.length === 1 && COUNTS.test(previous.hanzi)),
+  )
 
 const clausesOf = <Word extends WrittenWord>(words: Word[]): Word[][] =>
   splitBefore(words, (_, previous) => endsClause(previous))

@@ -7,7 +7,7 @@ import { playClip, stopClip } from '../../services/audio'
 import { useAppDispatch } from '../../store/hooks'
 import { toastShown } from '../../store/toast'
 
-export type Say = (phrase: Phrase, options?: { speed?: number; onFailure?: () => void }) => void
+type Say = (phrase: Phrase, options?: { speed?: number; onFailure?: () => void }) => void
 
 // A screen hears that it was left only after the next one has begun to speak.
 let speaker: string | undefined

@@ -1,10 +1,11 @@
 import mapValues from 'lodash/mapValues'
 import * as v from 'valibot'
 
+import { parseJson } from '../../models/parseJson'
 import { type Settings, settingsSchema } from '../../models/settings'
 import { FORMAT, checksumOf } from './format'
 
-export type Head = {
+type Head = {
   /** Undefined if the head is missing, or does not say it beyond doubt. */
   generation: string | undefined
   /** False for a head from version 1.0.0, which has none. */
@@ -14,14 +15,6 @@ export type Head = {
 }
 
 const objectSchema = v.record(v.string(), v.unknown())
-
-export const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text)
-  } catch {
-    return undefined
-  }
-}
 
 /** Takes what it can from the head. Throws if a newer version wrote it. */
 export const readHead = (text: string | undefined): Head => {

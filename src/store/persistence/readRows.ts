@@ -8,9 +8,10 @@ import { dayEntrySchema, monthOf } from '../../models/dayLog'
 import { type LearnerData, NO_DATA, dayLogOf, progressOf } from '../../models/learnerData'
 import { mergeData } from '../../models/merge'
 import { packedAttemptSchema } from '../../models/packedAttempt'
+import { parseJson } from '../../models/parseJson'
 import { roundSchema } from '../../models/quiz'
 import { HEAD_KEY, KEY_PREFIX, PAGE_SIZE, type Table, checksumOf, rowKey } from './format'
-import { parseJson, readHead } from './readHead'
+import { readHead } from './readHead'
 
 export type Rows = Map<string, string>
 

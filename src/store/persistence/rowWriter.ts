@@ -3,29 +3,28 @@ import noop from 'lodash/noop'
 import type { DeviceStorage } from '../../services/keyValueStorage'
 import { type RowChange, changedRows } from './changedRows'
 import { HEAD_KEY, NOTHING_SAVED, SAVED_SLICES, type SavedState, generationPrefix, headRow } from './format'
-import { ownKeys } from './readStorage'
+import { putRow, removeOtherRows, settleAll } from './rowOperations'
 
-export const RETRY_MS = 10_000
+const RETRY_MS = 10_000
+const ANSWER_ROW = /\/(progress|days)\//
 
-export type RowWriter = {
+type RowWriter = {
   /** Says what storage holds. Until then, only a state of a new generation is written. */
   startFrom: (stored: SavedState) => void
+  /** Says which generation the head names, where its rows have to be replaced. */
+  startBeside: (generation: string | undefined) => void
   /** Rejects if a row could not be written. It is tried again with the next write, and on a timer. */
   write: (state: SavedState) => Promise<void>
   retry: () => void
-}
-
-const settleAll = async (writes: Promise<void>[]): Promise<void> => {
-  await Promise.allSettled(writes)
-  await Promise.all(writes)
 }
 
 /** Keeps the state as small rows, and writes only those that changed since they were last written. */
 export const createRowWriter = (storage: DeviceStorage): RowWriter => {
   const unwritten = new Map<string, string | null>()
   let latest = NOTHING_SAVED
-  /** The state whose generation the head in storage names. Undefined while nothing there can be trusted. */
+  /** The state whose rows are in use. Undefined while those in storage are damaged or out of date. */
   let committed: SavedState | undefined
+  let namedByHead: string | undefined
   let sweptFor: string | undefined
   let isBehind = false
   let queue = Promise.resolve()
@@ -34,65 +33,73 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
   const markUnwritten = (before: SavedState): void =>
     changedRows(before, latest).forEach(([key, value]) => unwritten.set(key, value))
 
-  const writeRow = async ([key, value]: RowChange): Promise<void> => {
-    await (value === null ? storage.removeItem(key) : storage.setItem(key, value))
+  const markWritten = ([key, value]: RowChange): void => {
     if (unwritten.get(key) === value) {
       unwritten.delete(key)
     }
   }
 
-  const ensureHead = async (state: SavedState, found: string | null): Promise<void> => {
+  const commit = async (state: SavedState, storedHead?: string | null): Promise<void> => {
     const head = headRow(state)
-    if (found !== head) {
+    if (head !== storedHead) {
       await storage.setItem(HEAD_KEY, head)
     }
-  }
-
-  const removeReplacedRows = async ({ generation }: SavedState): Promise<void> => {
-    const { former } = storage
-    if (sweptFor !== generation) {
-      const formerKeys = await ownKeys(former)
-      if (former && formerKeys.length > 0) {
-        await former.removeItem(HEAD_KEY)
-        await settleAll(formerKeys.map(key => former.removeItem(key)))
-      }
-      const stale = (await ownKeys(storage)).filter(
-        key => key !== HEAD_KEY && !key.startsWith(generationPrefix(generation)),
+    committed = state
+    namedByHead = state.generation
+    if (sweptFor !== state.generation) {
+      // Other rows are never read, so a failure can wait for the next write.
+      sweptFor = await removeOtherRows(storage, state.generation).then(
+        () => state.generation,
+        () => undefined,
       )
-      await settleAll(stale.map(key => storage.removeItem(key)))
-      sweptFor = generation
     }
   }
 
-  const commit = async (state: SavedState, found: string | null): Promise<void> => {
-    await ensureHead(state, found)
-    committed = state
-    // Replaced rows are never read, and the next write tries again.
-    await removeReplacedRows(state).catch(noop)
+  /** Frees the room that a failed replace took, and saves the answers given since among the rows that will be read. */
+  const fallBack = async ({ generation }: SavedState, rows: RowChange[], since: RowChange[]): Promise<void> => {
+    if (!(await storage.getItem(HEAD_KEY))?.includes(generation)) {
+      const answers = new Map(since.filter(([key]) => ANSWER_ROW.test(key)))
+      const moved = (key: string): string =>
+        key.replace(generationPrefix(generation), generationPrefix(namedByHead ?? generation))
+      await settleAll(rows.filter(([key]) => !answers.has(key)).map(([key]) => storage.removeItem(key)))
+      await settleAll([...answers].map(([key, value]) => putRow(storage, [moved(key), value])))
+    }
   }
 
   /** The one step behind reset, restore, repair and migration. A cut at any point leaves the old state or the new. */
-  const replace = async (state: SavedState, rows: RowChange[]): Promise<void> => {
+  const replace = async (state: SavedState): Promise<void> => {
+    const since = [...unwritten]
+    const rows = changedRows(NOTHING_SAVED, state)
     if (committed && rows.length > 0) {
-      // Beside a head without a checksum, or none, the new rows would pass for the learner's own.
-      await ensureHead(committed, null)
+      // Rows beside a head that is missing, or has no checksum, would be read as progress after a cut.
+      await commit(committed)
     }
-    await settleAll(rows.map(writeRow))
-    await commit(state, null)
+    try {
+      const removals = since.filter(([, value]) => value === null)
+      await settleAll([...rows, ...removals].map(row => putRow(storage, row)))
+    } catch (error) {
+      await fallBack(state, rows, since)
+      throw error
+    }
+    await commit(state)
+    since.forEach(markWritten)
   }
 
   const save = async (): Promise<void> => {
     const isReplacing = (): boolean => latest.generation !== committed?.generation
-    const found = isReplacing() ? null : await storage.getItem(HEAD_KEY)
+    const storedHead = isReplacing() ? undefined : await storage.getItem(HEAD_KEY)
     if (isReplacing()) {
-      await replace(latest, [...unwritten])
+      await replace(latest)
       return
     }
-    if (found === null) {
+    if (storedHead === null) {
       // A first write, or the browser has cleared the site's data under the open app.
       markUnwritten(NOTHING_SAVED)
     }
-    await settleAll([commit(latest, found), ...[...unwritten].map(writeRow)])
+    await settleAll([
+      commit(latest, storedHead),
+      ...[...unwritten].map(row => putRow(storage, row).then(() => markWritten(row))),
+    ])
   }
 
   const enqueue = (): Promise<void> => {
@@ -115,18 +122,22 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
       committed = stored
     },
 
+    startBeside: generation => {
+      namedByHead = generation
+    },
+
     write: state => {
       const before = latest
-      const isNewGeneration = state.generation !== before.generation
       const mayWrite = committed !== undefined || state.generation !== NOTHING_SAVED.generation
       if (!mayWrite || SAVED_SLICES.every(slice => state[slice] === before[slice])) {
         return queue
       }
       latest = { ...state }
-      if (isNewGeneration) {
+      if (state.generation === before.generation) {
+        markUnwritten(before)
+      } else {
         unwritten.clear()
       }
-      markUnwritten(isNewGeneration ? NOTHING_SAVED : before)
       return enqueue()
     },
 

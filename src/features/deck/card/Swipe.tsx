@@ -55,13 +55,13 @@ const Swipe = ({ turn, enabled, onSwipe, children }: SwipeProps): ReactElement =
   }, [shift, thrown, turn])
 
   const settle = ({ nativeEvent: { state, translationX, velocityX } }: PanGestureHandlerStateChangeEvent): void => {
-    // A phone can deliver a second flick after the next card has come, face down.
     const side = Math.sign(translationX)
     const [distance, speed] = [side * translationX, side * velocityX]
     const reach = distance + (speed < 0 && speed > -JOLT_SPEED ? 0 : speed * COAST_SECONDS)
     if (state === State.END) {
       dropClickAfterDrag()
     }
+    // A phone can deliver a second flick after the next card has come, so `enabled` is checked here too.
     if (state === State.ACTIVE) {
       setIsDragged(true)
     } else if (enabled && state === State.END && distance >= SHORTEST_FLICK && reach >= GRADE_DISTANCE) {

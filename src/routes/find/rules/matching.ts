@@ -5,7 +5,7 @@ import type { Cell, Indexed } from './searchIndex'
 /** Lower is better. */
 export const FIT = { wholeWords: 0, partOfWord: 1, loose: 2 } as const
 
-export type Match = { fit: number; marks: PhraseMarks; coversPhrase: boolean }
+type Match = { fit: number; marks: PhraseMarks; coversPhrase: boolean }
 
 /** `end` is the cell after the last. What is still being typed may stop inside a syllable. */
 type Reach = { end: number; isCutShort: boolean }

@@ -43,7 +43,7 @@ export const readQuery = (typed: string): Query => {
   // Also makes full-width letters, digits and spaces plain.
   const text = typed.slice(0, LONGEST_QUERY).normalize('NFKD').toLowerCase().trim()
   const hasCharacters = CHARACTER.test(text)
-  const hasOtherScript = /[\u0370-\u1fff\u3040-\u30ff\u{10000}-\u{10ffff}]/u.test(text)
+  const hasOtherScript = /[\u0370-\u1fff\u3040-\u30ff\u{20000}-\u{3ffff}]/u.test(text)
   return {
     signs: hasOtherScript ? [] : signsOf(text),
     words: hasCharacters || hasOtherScript ? [] : (bareWord(text).match(ENGLISH_WORD) ?? []),

@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import { formatLabel, labels } from '../../../constants/wording'
 import type { StudyDeckProps } from '../../../features/deck/StudyDeck'
-import type { DeckKind } from '../../../features/deck/rules/deck'
+import { practiceOffer } from '../../../features/deck/practiceOffer'
 import { startStudy } from '../../../features/deck/rules/study'
 import { useStudy } from '../../../features/deck/useStudy'
 import type { CourseUnit } from '../../../models/courseIndex'
@@ -19,22 +19,15 @@ export const useUnitDeck = (unit: CourseUnit): Pick<StudyDeckProps, 'study' | 'a
     return dealUnit(selectCards(state, unit.phrases), state.clock, shuffle)
   })
   const [study, act] = useStudy(() => startStudy('graded', open.length > 0 ? open : answered))
-  const { kind, queue, turns } = study.deck
-  const dealAll = (as: DeckKind) => (): void => {
-    act({ type: 'deal', study: startStudy(as, [...open, ...answered]) })
-  }
+  const { queue, turns } = study.deck
 
   if (turns.length === 0 && queue.length < unit.phrases.length) {
     const text = formatLabel(labels.deck.leftOut, { count: answered.length })
     const offer = formatLabel(labels.deck.dealAll, { count: unit.phrases.length })
-    return { study, act, note: { text, offer, onAccept: dealAll('graded') } }
-  }
-  if (turns.length === 0 && open.length === 0 && kind === 'graded') {
-    return {
-      study,
-      act,
-      note: { text: labels.deck.allAnswered, offer: labels.deck.practise, onAccept: dealAll('practice') },
+    const onAccept = (): void => {
+      act({ type: 'deal', study: startStudy('graded', [...open, ...answered]) })
     }
+    return { study, act, note: { text, offer, onAccept } }
   }
-  return { study, act }
+  return { study, act, note: open.length === 0 ? practiceOffer(study, act) : undefined }
 }

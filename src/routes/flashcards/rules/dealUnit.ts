@@ -1,11 +1,12 @@
 import partition from 'lodash/partition'
 import sortBy from 'lodash/sortBy'
 
+import { answerTimeOf } from '../../../models/boxes'
 import type { Card } from '../../../models/schedule'
 import type { Shuffle } from '../../../models/shuffle'
 import { answeredToday } from '../../../models/studyDay'
 
-const answerTime = ({ record }: Card): number => Date.parse(record?.lastSeenAt ?? '')
+const answerTime = ({ record }: Card): number => answerTimeOf(record)
 
 /**
  * `open` is what a unit's deck holds, so that a closed one resumes: new phrases in order, then the others shuffled.

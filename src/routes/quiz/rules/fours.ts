@@ -18,7 +18,7 @@ const stretchAround = (place: number, family: Look[], length: number, shuffle: S
   )
 }
 
-/** Keeps whole fours. At least one sits out, or a small family would be dealt the same way every time. */
+/** Drops a random few, never the answer, to leave a multiple of four. Dropping none would always give the same fours. */
 const thinned = (stretch: Look[], answer: Look, shuffle: Shuffle): Look[] => {
   const count = Math.max(OPTION_COUNT * Math.floor((stretch.length - 1) / OPTION_COUNT), OPTION_COUNT - 1)
   const shuffled = shuffle(stretch)
@@ -26,7 +26,7 @@ const thinned = (stretch: Look[], answer: Look, shuffle: Shuffle): Look[] => {
   return shuffled.filter(look => !out.includes(look)).sort((a, b) => a.size - b.size)
 }
 
-/** Removes the first, then three times the one most like those already taken. */
+/** Takes a group of four out of `left`: its first phrase, and one by one the three most like the group. */
 const takeFour = (left: Look[]): Look[] => {
   const four = left.splice(0, 1)
   let scores: number[] = []
@@ -41,8 +41,8 @@ const takeFour = (left: Look[]): Look[] => {
 }
 
 /**
- * Deals about `reach` of the family into fours of look-alikes, and gives the answer's: fewer in a tiny family.
- * The deal is blind to the answer. Picking its three nearest would make it the option most like the others.
+ * Splits about `reach` phrases of the family into groups of four look-alikes, and returns the answer's group.
+ * The split takes no notice of which is the answer. Picking its three nearest would make it the option most like the others.
  */
 export const fourWith = (answer: Look, family: Look[], reach: number, shuffle: Shuffle): Look[] => {
   const left = thinned(stretchAround(family.indexOf(answer), family, reach, shuffle), answer, shuffle)

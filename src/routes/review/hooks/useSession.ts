@@ -31,19 +31,24 @@ export const useSession = (): Session => {
   useEffect(() => {
     let followed = store.getState()
     let hasLeftTab = false
+    const checkTab = (): void => {
+      const tabs = navigation.getState()
+      if (!hasLeftTab && (tabs?.routes[tabs.index]?.name as string | undefined) !== 'Review') {
+        hasLeftTab = true
+        setIsAway(true)
+      }
+    }
     const subscriptions = [
       store.subscribe(() => {
         const state = store.getState()
+        // The tab can change under another screen, with no blur. Every navigation reads the clock.
+        checkTab()
         if (state.clock !== followed.clock && !hasLeftTab && navigation.isFocused()) {
           followed = state
           follow(false)
         }
       }),
-      navigation.addListener('blur', () => {
-        const tabs = navigation.getState()
-        hasLeftTab = tabs?.routes[tabs.index]?.name !== 'Review'
-        setIsAway(hasLeftTab)
-      }),
+      navigation.addListener('blur', checkTab),
       navigation.addListener('focus', () => {
         store.dispatch(clockRead())
         follow(hasLeftTab)

@@ -7,6 +7,7 @@ import {
   startStudy,
   toLookAgain,
 } from '../../../features/deck/rules/study'
+import { answerTimeOf } from '../../../models/boxes'
 import { type Card, REVIEW_SIZE } from '../../../models/schedule'
 import type { Shuffle } from '../../../models/shuffle'
 import { answeredToday } from '../../../models/studyDay'
@@ -19,7 +20,7 @@ export const dealReview = (state: RootState, shuffle: Shuffle): Study =>
 
 const isFromAnEarlierDay = ({ deck }: Study, state: RootState): boolean => {
   const last = deck.turns.at(-1)?.step.card.phrase
-  return last !== undefined && !answeredToday(state.clock)(Date.parse(selectRecord(state, last.id)?.lastSeenAt ?? ''))
+  return last !== undefined && !answeredToday(state.clock)(answerTimeOf(selectRecord(state, last.id)))
 }
 
 /**

@@ -3,7 +3,7 @@ import { unpackAttempt } from '../../../models/packedAttempt'
 import { DEFAULT_SETTINGS } from '../../../models/settings'
 import { phrases } from '../../../testing/course'
 import { savedRows, veteran } from '../../../testing/learners'
-import { type MemoryStorage, createMemoryStorage, rejecting } from '../../../testing/memoryStorage'
+import { type MemoryStorage, ROW_LIMIT, createMemoryStorage, rejecting } from '../../../testing/memoryStorage'
 import { drain, openStore, savedPart } from '../../../testing/openStore'
 import type { AppStore } from '../../createStore'
 import { keepWhatWasRead } from '../../replace'
@@ -57,6 +57,7 @@ describe('reading', () => {
     ['a bad date', change('progress/3-2', /"dueAt":"[^"]*"/, '"dueAt":"soon 1"'), { records: 1499 }],
     ["another unit's record", change('progress/3-2', 'h3-0021', 'h4-0021'), { records: 1499 }],
     ['a bad quiz answer', change('attempts/1', '[[0,', '[[9,'), { attempts: 249 }],
+    ['an option that is no id', change('attempts/0', ',10002,', ',100002,'), { attempts: 249 }],
     ['a page that is no JSON', change('rounds/0', /.*/, '{x'), { rounds: 150 }],
     ['a missing page', remove('attempts/1'), { attempts: 150 }],
     ['a bad day', change('days/2026-12', '"answers":80', '"answers":-1'), { days: 249 }],
@@ -87,6 +88,11 @@ describe('reading', () => {
     change('head', '"haptics":true', '"unheardOf":1')(storage)
     const { storageStatus, settings } = (await openStore(storage)).getState()
     expect([storageStatus.phase, settings]).toEqual(['ready', { ...DEFAULT_SETTINGS, pinyinHint: false }])
+  })
+
+  it('does not read rows that a sound head does not name', async () => {
+    const storage = createMemoryStorage([...usual, ['hsk-phrases/old/rounds/0', 'x'.repeat(ROW_LIMIT + 1)]])
+    expect(countsIn(await openStore(storage))).toEqual(WHOLE)
   })
 
   it('waits for a read that takes 6 s', async () => {

@@ -11,6 +11,7 @@ import { type Receipt, answerPhrase, answerUndone } from '../../answers'
 import type { AppStore } from '../../createStore'
 import { quizFinished, roundFinished } from '../../history'
 import { keepWhatWasRead, resetProgress, restoreBackup } from '../../replace'
+import { selectRecord } from '../../selectors'
 import { switchSet } from '../../settings'
 import { HEAD_KEY, type SavedState } from '../format'
 
@@ -135,6 +136,64 @@ describe('replacing', () => {
         seen.add(isNew ? 'new' : 'old')
       }
       expect([...seen]).toEqual(['old', 'new'])
+    })
+  })
+
+  describe('in a store with no room for a second copy', () => {
+    const cramped = (rows: Iterable<[string, string]>) => {
+      const storage = createMemoryStorage(rows)
+      const size = () => [...storage.rows.values()].join('').length
+      const quota = size() * 1.3
+      const { setItem } = storage
+      storage.setItem = async (key, value) => {
+        if (size() - (storage.rows.get(key)?.length ?? 0) + value.length > quota) {
+          throw new Error('full')
+        }
+        await setItem(key, value)
+      }
+      // Each write is judged when its turn comes, as a device does.
+      let turn = Promise.resolve()
+      const judged = storage.setItem
+      storage.setItem = (key, value) => {
+        const written = turn.then(() => judged(key, value))
+        turn = written.catch(() => undefined)
+        return written
+      }
+      return storage
+    }
+    const damaged = (ending: string) =>
+      usual.map(([key, text]): [string, string] => [key, key.endsWith(ending) ? '{x' : text])
+
+    it.each([
+      ['a restore', usual, () => restoreBackup(backup)],
+      ['a migration', firstVersionRows(learner), undefined],
+      ['a repair', damaged('rounds/1'), keepWhatWasRead],
+      ['a repair of the head', damaged('head'), keepWhatWasRead],
+    ])('keeps later answers through %s, launch after launch', async (_, rows, replace) => {
+      const storage = cramped(rows)
+      for (const id of ['h1-0001', 'h1-0002', 'h2-0001']) {
+        jest.clearAllTimers()
+        const store = await openStore(storage)
+        if (replace) {
+          store.dispatch(replace())
+        }
+        await drain()
+        store.dispatch(answer(id, false))
+        await drain()
+        const reopened = (await reopen(storage)).getState()
+        expect(selectRecord(reopened, id)).toEqual(selectRecord(store.getState(), id))
+        expect(reopened.attempts).toHaveLength(101)
+      }
+    })
+
+    it('writes all of a restore once the store is cleared', async () => {
+      const storage = cramped(usual)
+      const store = await openStore(storage)
+      store.dispatch(restoreBackup(backup))
+      await drain()
+      storage.rows.clear()
+      await jest.advanceTimersByTimeAsync(60_000)
+      expect(savedPart(await reopen(storage))).toEqual(savedPart(store))
     })
   })
 

@@ -69,6 +69,7 @@ describe('Find', () => {
     ['nĭhăo', '你好'],
     ['我喜huan', '我喜欢'],
     ['謝謝', '谢谢'],
+    ['你好😊', '你好'],
     ['dont have', '没有'],
     ['dogs daughter', '我和女儿都喜欢狗'],
   ])('finds with %s a phrase with %s', (text, part) => {
