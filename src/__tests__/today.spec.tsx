@@ -4,8 +4,19 @@ import { TONE_EXAMPLES } from '../routes/tones/examples'
 import { course, phrases } from '../testing/course'
 import { speaker } from '../testing/fakeSound'
 import { DAY, recordOf, veteran } from '../testing/learners'
-import { flip, grade, phraseOnCard } from '../testing/play'
-import { NOW, button, openUnit, renderApp, restartApp, tap, tapButton, tapId, textById } from '../testing/renderApp'
+import { flip, grade, phraseOnCard, takeQuiz } from '../testing/play'
+import {
+  NOW,
+  button,
+  openActivity,
+  openUnit,
+  renderApp,
+  restartApp,
+  tap,
+  tapButton,
+  tapId,
+  textById,
+} from '../testing/renderApp'
 
 const passTeaching = async () => {
   for (let card = 0; card < 5; card += 1) {
@@ -68,6 +79,15 @@ describe('Learn', () => {
     )
   })
 
+  it('still offers the tones after a quiz', async () => {
+    await renderApp()
+    await openActivity('Quiz')
+    await takeQuiz(3)
+    await tapButton('Done')
+    await tapButton('Learn')
+    expect(button('Hear the tones')).toBeOnTheScreen()
+  })
+
   it('starts from Unit on its next five, and makes that level the learner’s own', async () => {
     await renderApp({ learner: { records: [recordOf('h4-0021', 2, NOW + 2 * DAY)] } })
     await openUnit(4, 2)
@@ -98,7 +118,7 @@ describe('a day', () => {
     }
     expect(screen.getByText('Done for today')).toBeOnTheScreen()
     await tapButton('Done')
-    expect(textById('today')).toContain('13 answers · 10 new phrasesTomorrow: 10 reviews2 days in a row')
+    expect(textById('today')).toContain('13 answers · 10 new phrases todayTomorrow: 10 reviews2 days in a row')
     await restartApp(app)
     expect(screen.queryByTestId('today-action')).toBeNull()
     await tapButton('Learn 5 more')

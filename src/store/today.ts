@@ -76,6 +76,9 @@ const scoreOf = lruMemoize(recentScore)
 
 export const selectRecentScore = (state: RootState): Score => scoreOf(state.days, dayAt(state.clock))
 
+/** Nothing has been met on a card yet, whatever a quiz or the game has graded. */
+export const selectIsNewToCards = (state: RootState): boolean => state.settings.currentUnit === null
+
 /** Undefined until the learner has begun. */
 export const selectOwnLevel = (state: RootState): number | undefined =>
   selectStudiedCount(state) > 0 ? selectNextUnit(state)?.level : undefined

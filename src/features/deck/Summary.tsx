@@ -36,7 +36,7 @@ const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): Rea
   const { openPhrase } = useCourseNavigation()
   const { say } = useSpeaker()
   const [missed, remaining] = [missedCards(deck), toLookAgain(study)]
-  const isDayDone = !leadsBack && !deck.closed && !nextStep && today.step === 'done'
+  const isDayDone = !deck.closed && !nextStep && today.step === 'done'
 
   const lookAgain = remaining > 0 && {
     label: labels.summary.lookAgain,
@@ -45,7 +45,9 @@ const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): Rea
   }
   const carryOn = deck.closed && {
     label: labels.summary.carryOn,
-    detail: formatLabel(labels.summary.carryOnDetail, { count: deck.queue.length }),
+    detail: formatLabel(labels.summary.carryOnDetail, {
+      count: deck.queue.filter(step => step.role === 'test').length || deck.queue.length,
+    }),
     onPress: () => act({ type: 'carryOn' }),
   }
   const done = { label: labels.common.done, onPress: onDone }
@@ -55,8 +57,15 @@ const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): Rea
   useMainKey(main.onPress)
 
   const button = (step: ButtonProps, look: 'primary' | 'outline'): ReactElement => (
-    <Button key={step.label} look={look} label={step.label} detail={step.detail} onPress={step.onPress} />
+    <Button
+      key={step.label}
+      look={look}
+      label={step.label}
+      detail={look === 'primary' ? step.detail : undefined}
+      onPress={step.onPress}
+    />
   )
+  const missedTitle = secondLook && remaining === 0 ? labels.summary.lookedAgain : labels.summary.missed
   const left = leadsBack || today.left === 0 ? undefined : formatLabel(labels.today.review.lead, { count: today.left })
   return (
     <Page
@@ -79,9 +88,7 @@ const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): Rea
       {isDayDone && <DayDone celebrates />}
       <Tally deck={deck} cheers={!isDayDone} remark={nextStep?.remark ?? left} />
       {missed.length > 0 && (
-        <SectionTitle>
-          {secondLook && remaining === 0 ? labels.summary.lookedAgain : labels.summary.missed}
-        </SectionTitle>
+        <SectionTitle>{deck.kind === 'graded' ? missedTitle : labels.summary.retried}</SectionTitle>
       )}
       {missed.map(({ phrase }) => (
         <PhraseRow key={phrase.id} phrase={phrase} onOpen={openPhrase} onPlay={say} />

@@ -22,7 +22,7 @@ const Tally = ({ deck, cheers, remark }: TallyProps): ReactElement => {
   )
   return (
     <Panel $gap='sm'>
-      {cheers && <Cheer wentWell={(isLesson && !deck.closed) || missed < answered / 2} />}
+      {cheers && <Cheer wentWell={missed < answered / 2} />}
       {isLesson && <Strong $centered>{formatLabel(labels.summary.met, { count: answered })}</Strong>}
       <Row>
         {figure(answered - missed, labels.summary.known, 'right')}

@@ -11,20 +11,21 @@ import { useStudy } from '../../features/deck/useStudy'
 import type { CourseUnit } from '../../models/courseIndex'
 import { lessonIn } from '../../models/newPhrases'
 import { useAppSelector } from '../../store/hooks'
-import { selectStudiedCount } from '../../store/schedule'
 import { selectCards } from '../../store/selectors'
+import { selectIsNewToCards } from '../../store/today'
 
 const Lesson = ({ unit }: { unit: CourseUnit }): ReactElement => {
   const navigation = useNavigation()
   const [study, act] = useStudy(state => startStudy('lesson', selectCards(state, lessonIn(unit, state.progress))))
-  const isNewLearner = useAppSelector(state => selectStudiedCount(state) === 0)
+  const isNewLearner = useAppSelector(selectIsNewToCards)
+  const isTeaching = stepInView(study.deck)?.role === 'teach'
   const tones = { text: labels.deck.tonesOffer, offer: labels.deck.tones, onAccept: () => navigation.navigate('Tones') }
   return (
     <StackedDeck
-      title={labels.unit.learn}
+      title={isTeaching ? labels.unit.learn : labels.deck.testing}
       study={study}
       act={act}
-      note={isNewLearner && stepInView(study.deck)?.role === 'teach' ? tones : undefined}
+      note={isNewLearner && isTeaching ? tones : undefined}
       onDone={navigation.goBack}
     />
   )

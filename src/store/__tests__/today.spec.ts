@@ -155,6 +155,7 @@ describe('new phrases', () => {
       { settings: { ...DEFAULT_SETTINGS, lastUnit: { level: 4, unit: 2 } }, records: studied(0, 4) },
       '4-2',
     ],
+    ['the level of a first quiz', { records: studied(700, 703) }, '4-1'],
   ])('come from %s', async (_, learner, place) => {
     const { nextUnit } = selectToday((await open(learner)).getState())
     expect(nextUnit && `${nextUnit.level}-${nextUnit.unit}`).toBe(place)

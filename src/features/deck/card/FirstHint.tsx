@@ -6,12 +6,13 @@ import { labels } from '../../../constants/wording'
 import { hasKeyboard } from '../../../services/keyboard'
 import { useAppSelector } from '../../../store/hooks'
 import { selectStudiedCount } from '../../../store/schedule'
+import { selectIsNewToCards } from '../../../store/today'
 
 const CARDS_WITH_HINT = 3
 
 /** Says how a deck works, until the learner has answered a few cards. */
 const FirstHint = ({ isTaught }: { isTaught?: boolean }): ReactElement | false =>
-  useAppSelector(state => selectStudiedCount(state) < CARDS_WITH_HINT) && (
+  useAppSelector(state => selectIsNewToCards(state) || selectStudiedCount(state) < CARDS_WITH_HINT) && (
     <Note>
       <Caption $color='text'>{isTaught ? labels.deck.teachHint : labels.deck.hint}</Caption>
       {hasKeyboard() && !isTaught && <Caption>{labels.deck.keys}</Caption>}

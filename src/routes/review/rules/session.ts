@@ -47,7 +47,8 @@ export const followStore = (
   const gone = [...goneWaiting, ...goneAnswered]
   const size = queue.length + turns.length - gone.length
 
-  const isOldSummary = isReturn && isAtSummary(study) && (dueCount > 0 || toLookAgain(study) === 0)
+  const isOldSummary =
+    isAtSummary(study) && (gone.length > 0 || (isReturn && (dueCount > 0 || toLookAgain(study) === 0)))
   if (size === 0 || isOldSummary || isFromAnEarlierDay(study, state)) {
     return isEmpty(study) && dueCount === 0 ? undefined : { type: 'deal', study: dealReview(state, shuffle) }
   }
