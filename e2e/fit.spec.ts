@@ -1,5 +1,6 @@
 import { type Page, expect } from '@playwright/test'
 
+import type { Phrase } from '../src/models/course'
 import { DEFAULT_SETTINGS } from '../src/models/settings'
 import { phrases } from '../src/testing/course'
 import { recordOf } from '../src/testing/learners'
@@ -72,6 +73,22 @@ const expectAllInView = async (page: Page, selector: string) => {
     await open(page, 'fill-in/6/12')
     await expectAllInView(page, '[data-testid=tile], [data-testid=slot]')
   })
+})
+
+test("a card's pattern note and, in large text, its gloss come into view as they open", async ({ page, context }) => {
+  const { id } = phrases.findLast(({ patterns, newWords }) => patterns && newWords.length > 3) as Phrase
+  await page.setViewportSize(SMALL)
+  await seedBrowser(page, { records: [recordOf(id, 2, Date.now() - 1000)] })
+  await open(page, 'review')
+  await press(button(page, 'Show answer'))
+  await press(page.getByTestId('pattern').getByRole('button').last())
+  await expect(button(page, 'Show phrases with this pattern')).toBeInViewport({ ratio: 0.95 })
+
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } })
+  await open(page, 'review')
+  await press(button(page, 'Show answer'))
+  await press(page.getByTestId('card').getByRole('button').first())
+  await expect(page.getByTestId('gloss')).toBeInViewport({ ratio: 0.95 })
 })
 
 test("Today's button is in view on a small phone, and the grade buttons keep to two lines on its side", async ({

@@ -108,8 +108,8 @@ describe('a quiz', () => {
     expect(screen.getAllByText('Best quiz —')).toHaveLength(8)
   })
 
-  it('reviews its mistakes as flashcards', async () => {
-    await renderApp()
+  it('reviews its mistakes as flashcards, which grade each of them once', async () => {
+    const { record } = await renderApp()
     await openActivity('Quiz')
     const missed = (await takeQuiz(8)).slice(8)
     await tapButton('Review mistakes')
@@ -117,6 +117,9 @@ describe('a quiz', () => {
     expect([await grade(true), await grade(true)]).toEqual(missed)
     await tapButton('Done')
     expect(screen.getByText('80%')).toBeOnTheScreen()
+    await tapButton('Review mistakes')
+    await grade(true)
+    expect(missed.map(({ id }) => record(id)?.seenCount)).toEqual([2, 2])
   })
 
   it.each([

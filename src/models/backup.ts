@@ -59,7 +59,8 @@ const whyNotJson = (text: string): BackupFault => {
   if (!text.startsWith('{') || !text.includes(`"${APP}"`)) {
     return 'notBackup'
   }
-  return text.split('{').length > text.split('}').length ? 'cutShort' : 'damaged'
+  const outsideStrings = text.replace(/"(?:[^"\\]|\\.)*"/g, '')
+  return outsideStrings.split('{').length > outsideStrings.split('}').length ? 'cutShort' : 'damaged'
 }
 
 /** All of the file or none of it. */

@@ -52,7 +52,7 @@ export const followInHistory = (navigation: NavigationContainerRef<RootRoutes>):
     if (isTab(place)) {
       navigation.navigate('Tabs', { screen: place.name as keyof TabRoutes })
     } else if (depthInHistory() > appDepth() + 1 && !isExercise(place)) {
-      navigation.resetRoot(stateAt(place) as Parameters<typeof navigation.resetRoot>[0])
+      navigation.resetRoot(stateAt(place))
     } else if (!isExercise(place) && place.name !== 'Home') {
       navigation.dispatch(StackActions.push(place.name, place.params))
     }

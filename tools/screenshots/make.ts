@@ -18,7 +18,7 @@ const SETTLE_MS = 600
 
 /** Every eleventh phrase falls due this afternoon, and the one that is shown is due now. */
 const learner = (): Learner => {
-  const shown = phraseWith('两碗米饭')
+  const shown = phraseWith('把脏衣服')
   const records = phrases.slice(0, STUDIED).map((phrase, index) => {
     const box = (2 + Math.floor((STUDIED - 1 - index) / PHRASES_A_BOX)) as Box
     const wait = phrase === shown ? 0 : Math.min(index % DAYS_AHEAD, box) * DAY + DAY / 4

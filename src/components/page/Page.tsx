@@ -60,6 +60,8 @@ const Actions = styled(Column)`
 
 const BESIDE = { borderTopRightRadius: 0, borderTopWidth: 0 } as const
 
+const FULL_HEIGHT = { flexGrow: 1 }
+
 type PageProps = {
   header?: ReactNode
   /** Stays under the thumb while the page scrolls: below it, or beside it on a phone that is held sideways. */
@@ -114,7 +116,7 @@ const Page = (props: PageProps): ReactElement => {
               isSideways && { width: sideFooterWidth(slimFooter ? 'slim' : 'wide', width) },
             ]}
           >
-            <Actions>{footer}</Actions>
+            <Actions style={isSideways && slimFooter && FULL_HEIGHT}>{footer}</Actions>
           </Foot>
         )}
       </Body>

@@ -11,5 +11,5 @@ export const SIZE = {
   play: 64,
   column: 640,
   leastTarget: 44,
-  sideColumn: 176,
+  sideColumn: 180,
 } as const

@@ -11,7 +11,7 @@ type SoundControlsProps = PhraseSound & { small?: boolean; children?: ReactNode 
 
 /** The play button in the middle, slow play to its right, and any child to its left. */
 const SoundControls = ({ play, playSlowly, small, children }: SoundControlsProps): ReactElement => (
-  <Row>
+  <Row $gap='none'>
     <Stretch $centered>{children}</Stretch>
     <PlayButton small={small} onPress={play} />
     <Stretch $centered>

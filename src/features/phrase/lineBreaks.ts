@@ -5,7 +5,7 @@ import type { WrittenWord } from '../../models/words'
 
 const BALANCE_STEP = 8
 /** These lean on the word before them, and would look lost at the start of a line. */
-const LEANING = new Set('的地得了着过吗呢吧啊个')
+const LEANING = new Set('的地得了着过吗呢吧啊个到里')
 /** A number or a pointer, which its measure word follows. */
 const COUNTS = /^[一二两三四五六七八九十百千万几半这那哪每]+$/
 

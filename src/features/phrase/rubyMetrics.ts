@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp'
 
-import { HANZI_SIZES, TEXT_SIZES } from '../../constants/theme/fonts'
+import { TEXT_SIZES } from '../../constants/theme/fonts'
 import { SIZE, SPACE } from '../../constants/theme/spacings'
 import type { Phrase } from '../../models/course'
 import { type WrittenWord, writtenWords } from '../../models/words'
@@ -8,6 +8,8 @@ import { endsClause } from './lineBreaks'
 
 const SMALLEST_PINYIN = 13
 const PINYIN_GROWTH_LIMIT = 1.4
+/** Lines stand apart by as much as their characters are larger than this. */
+const GAPLESS_SIZE = 24
 const LINE = 1.25
 /** Source Sans 3's letter widths in ems, rounded up. */
 const EMS = { narrow: 0.26, slim: 0.36, usual: 0.56, wide: 0.84 }
@@ -20,7 +22,7 @@ export type MeasuredWord = WrittenWord & { index: number; pinyinEms: number }
 export const rubySizes = (hanzi: number, textScale = 1): RubySizes => {
   const usual = clamp(Math.round(hanzi / 2), SMALLEST_PINYIN, TEXT_SIZES.pinyin)
   const pinyin = Math.round(usual * clamp(textScale, 1, PINYIN_GROWTH_LIMIT))
-  const gap = hanzi < HANZI_SIZES.word ? 0 : SPACE.xs
+  const gap = clamp(hanzi - GAPLESS_SIZE, 0, SPACE.xs)
   return { hanzi, pinyin, hanziLine: Math.round(hanzi * LINE), pinyinLine: Math.round(pinyin * LINE), gap }
 }
 

@@ -37,6 +37,7 @@ describe('a backup file', () => {
     ['notUtf8', Buffer.from(file, 'utf16le').toString()],
     ['newer', file.replace('"version":1', '"version":2')],
     ['damaged', file.replace('"box":1', '"box":9')],
+    ['damaged', file.replace('"setAside":{}', '"setAside":{"row":"{x",}')],
     ['damaged', file.replace('"rounds"', '"round"')],
     ['damaged', file.replace(',"progress"', '"progress"')],
   ])('is refused as %s', (fault, text) => {

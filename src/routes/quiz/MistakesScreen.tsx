@@ -14,10 +14,17 @@ import { selectCards } from '../../store/selectors'
 import { useAttempt } from './hooks/useAttempt'
 
 const MistakesScreen = ({ navigation, route: { params } }: RootScreenProps<'Mistakes'>): ReactElement => {
-  const mistakes = useAttempt(params.attemptId)?.answers.filter(answer => !isRight(answer)) ?? []
+  const attempt = useAttempt(params.attemptId)
   const [study, act] = useStudy(state => {
-    const phrases = mistakes.flatMap(({ phraseId }) => state.course.phrasesById.get(phraseId) ?? [])
-    return startStudy('graded', selectCards(state, phrases))
+    const mistakes = attempt?.answers.filter(answer => !isRight(answer)) ?? []
+    const cards = selectCards(
+      state,
+      mistakes.flatMap(({ phraseId }) => state.course.phrasesById.get(phraseId) ?? []),
+    )
+    // Opened again, it resumes with what is left, and after that is practice.
+    const [isToday, finished] = [answeredToday(state.clock), Date.parse(attempt?.finishedAt ?? '')]
+    const open = cards.filter(({ record }) => answerTimeOf(record) <= finished || !isToday(answerTimeOf(record)))
+    return open.length > 0 ? startStudy('graded', open) : startStudy('practice', cards)
   })
   const wereAnsweredToday = useAppSelector(({ clock }) =>
     study.deck.queue.every(({ card }) => answeredToday(clock)(answerTimeOf(card.record))),

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import styled from 'styled-components/native'
 
@@ -14,6 +14,7 @@ import { useAppSelector } from '../../../store/hooks'
 import { selectCourse } from '../../../store/selectors'
 import RubyPhrase from '../../phrase/RubyPhrase'
 import type { CardLayout } from '../rules/cardLayout'
+import CardTag from './CardTag'
 import FirstHint from './FirstHint'
 import Gloss from './Gloss'
 import NewWords from './NewWords'
@@ -26,23 +27,22 @@ const Below = styled(Stack)`
 type CardBackProps = {
   phrase: Phrase
   layout: CardLayout
-  /** These two come here only where they have no room around the back. */
-  tag: ReactNode
-  controls: ReactNode
   isTaught: boolean
   /** The index of the word whose gloss is open. */
   openWord: number | undefined
   onOpenWord: (index: number | undefined) => void
   /** Hears how far down the gloss reaches. */
   onGlossPlaced: (bottom: number) => void
+  onNoteOpened: () => void
 }
 
 const CardBack = (props: CardBackProps): ReactElement => {
-  const { phrase, layout, tag, controls, isTaught, openWord, onOpenWord, onGlossPlaced } = props
+  const { phrase, layout, isTaught, openWord, onOpenWord, onGlossPlaced, onNoteOpened } = props
   const course = useAppSelector(selectCourse)
   const words = wordsOf(phrase, course.dictionary)
   const selected = words[openWord ?? -1] ?? null
   const English = layout.isTight ? Body : Lead
+  const gloss = selected && <Gloss key={openWord} word={selected} isNarrow={layout.isTight} onPlaced={onGlossPlaced} />
   useAnnouncement(phrase.english)
 
   return (
@@ -55,18 +55,18 @@ const CardBack = (props: CardBackProps): ReactElement => {
           onPress={word => onOpenWord(word === selected ? undefined : words.indexOf(word))}
         />
       </View>
+      {layout.isGlossFirst && gloss}
       <English testID='card-english' $centered>
         {phrase.english}
       </English>
-      {selected && <Gloss key={openWord} word={selected} isNarrow={layout.isTight} onPlaced={onGlossPlaced} />}
+      {!layout.isGlossFirst && gloss}
       <Below>
-        {controls}
         {!selected && <Caption $centered>{labels.deck.tapWord}</Caption>}
         <NewWords words={words.filter((_, index) => phrase.newWords.includes(index))} />
         {patternsOf(course, phrase).map(pattern => (
-          <PatternNote key={pattern.id} pattern={pattern} startsOpen={isTaught} />
+          <PatternNote key={pattern.id} pattern={pattern} startsOpen={isTaught} onOpened={onNoteOpened} />
         ))}
-        {tag}
+        {layout.isCrowded && <CardTag />}
         {isTaught && <FirstHint isTaught />}
       </Below>
     </>

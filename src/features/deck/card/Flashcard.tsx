@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { ScrollView } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import styled from 'styled-components/native'
@@ -8,23 +8,21 @@ import { usePageRoom } from '../../../components/page/frame'
 import { KEYBOARD_SCROLL, surface } from '../../../components/page/layout'
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme/spacings'
 import { useIsSideways } from '../../../hooks/useIsSideways'
-import { useKeys } from '../../../hooks/useKeys'
-import { useScrollReset } from '../../../hooks/useScrollReset'
 import { useTextScale } from '../../../hooks/useTextScale'
 import { useAppSelector } from '../../../store/hooks'
-import SoundControls from '../../phrase/SoundControls'
 import { useIsMuted } from '../../phrase/useIsMuted'
-import { usePhraseSound } from '../../phrase/usePhraseSound'
 import { cardPadding, isCompact, layOutCard } from '../rules/cardLayout'
 import type { Step } from '../rules/deck'
 import { useTurnInView } from '../turnInView'
 import type { ActOnStudy } from '../useStudy'
 import CardBack from './CardBack'
+import CardControls from './CardControls'
 import CardFront from './CardFront'
 import CardTag from './CardTag'
-import FrontSwitch from './FrontSwitch'
 import Swipe from './Swipe'
+import { useSoundOfCard } from './soundOfCard'
 import { SwingingView } from './swing'
+import { useCardScroll } from './useCardScroll'
 import { useFlip } from './useFlip'
 
 const FILLS_CARD = { flexGrow: 1 }
@@ -57,67 +55,48 @@ type FlashcardProps = { act: ActOnStudy; reserved: number }
 const Flashcard = ({ act, reserved }: FlashcardProps): ReactElement => {
   const { step, isFaceUp } = useTurnInView()
   const { phrase } = step.card
-  const page = usePageRoom()
-  const room = { width: page.width, height: page.height - (useIsSideways() ? 0 : reserved) }
-  const layout = layOutCard(phrase, room, useTextScale())
+  const [page, isSideways] = [usePageRoom(), useIsSideways()]
+  const room = { width: page.width, height: page.height - (isSideways ? 0 : reserved) }
+  const layout = layOutCard(phrase, room, useTextScale(), !isSideways)
   const padding = cardPadding(room)
 
-  const [unheard, setUnheard] = useState<Step>()
-  const [opened, setOpened] = useState<{ step: Step; word: number }>()
-  const sound = usePhraseSound(phrase, { mayAutoplay: true, turn: step, onFailure: () => setUnheard(step) })
-  useKeys({ r: sound.play, s: sound.playSlowly })
+  const { hasFailed, isTaught } = useSoundOfCard()
   const isMuted = useIsMuted()
   const listenFirst = useAppSelector(state => state.settings.listenFirst)
-  const scroller = useRef<ScrollView>(null)
-  const onScroll = useScrollReset(isFaceUp && step, () => scroller.current?.scrollTo({ y: 0, animated: false }))
-
-  const flip = useFlip(step, isFaceUp)
-
+  const [opened, setOpened] = useState<{ step: Step; word: number }>()
   const openWord = isFaceUp && opened?.step === step ? opened.word : undefined
-  const isTaught = step.role === 'teach'
-  const isTagLast = isFaceUp && layout.isTight
-  const controls = (
-    <SoundControls small={isCompact(room)} {...sound}>
-      {!isTaught && <FrontSwitch />}
-    </SoundControls>
-  )
-  const controlsScroll = isFaceUp && layout.isTight && (openWord !== undefined || !layout.hasRoomForControls)
-  const reveal = (bottom: number): void => {
-    const hidden = bottom - layout.glossView
-    if (hidden > 0) {
-      scroller.current?.scrollTo({ y: hidden })
-    }
-  }
+  const { scrollProps, reveal, revealEnd } = useCardScroll(isFaceUp && step, openWord)
+  const flip = useFlip(step, isFaceUp)
+  const hasControls = !isSideways && !(layout.isTight && openWord !== undefined)
 
   return (
     <Table $padding={padding}>
       <Swipe turn={step} enabled={isFaceUp && !isTaught} onSwipe={knew => act({ type: 'answer', knew })}>
         <Face {...flip} testID='card' $padding={padding}>
-          <ScrollView ref={scroller} onScroll={onScroll} contentContainerStyle={FILLS_CARD} {...KEYBOARD_SCROLL}>
+          <ScrollView {...scrollProps} {...KEYBOARD_SCROLL} contentContainerStyle={FILLS_CARD}>
             <Content onPress={() => act({ type: 'flip' })}>
-              {!isTagLast && <CardTag />}
+              {!(isFaceUp && layout.isCrowded) && <CardTag />}
               {isFaceUp ? (
                 <CardBack
                   key={phrase.id}
                   phrase={phrase}
                   layout={layout}
-                  tag={isTagLast && <CardTag />}
-                  controls={controlsScroll && controls}
                   isTaught={isTaught}
                   openWord={openWord}
                   onOpenWord={word => setOpened(word === undefined ? undefined : { step, word })}
                   onGlossPlaced={reveal}
+                  onNoteOpened={revealEnd}
                 />
               ) : (
                 <CardFront
                   layout={layout.front}
-                  isHeardOnly={listenFirst && !isMuted && unheard !== step}
+                  isHeardOnly={listenFirst && !isMuted && !hasFailed}
                   isMuted={isMuted}
                 />
               )}
             </Content>
           </ScrollView>
-          {!controlsScroll && controls}
+          {hasControls && <CardControls small={isCompact(room)} />}
         </Face>
       </Swipe>
     </Table>

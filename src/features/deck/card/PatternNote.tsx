@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-static/icons/chevron-down.svg'
 import ChevronUp from 'lucide-static/icons/chevron-up.svg'
 import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
 import styled from 'styled-components/native'
 
 import TextLink from '../../../components/controls/TextLink'
@@ -23,8 +24,10 @@ const Toggle = styled(Touchable)`
   min-height: ${SIZE.leastTarget}px;
 `
 
+type PatternNoteProps = { pattern: Pattern; startsOpen: boolean; onOpened: () => void }
+
 /** Names the phrase's sentence pattern, and opens to its note. */
-const PatternNote = ({ pattern, startsOpen }: { pattern: Pattern; startsOpen: boolean }): ReactElement => {
+const PatternNote = ({ pattern, startsOpen, onOpened }: PatternNoteProps): ReactElement => {
   const [isOpen, setIsOpen] = useState(startsOpen)
   const { openPattern } = useCourseNavigation()
   return (
@@ -37,10 +40,10 @@ const PatternNote = ({ pattern, startsOpen }: { pattern: Pattern; startsOpen: bo
         <Icon drawing={isOpen ? ChevronUp : ChevronDown} color='textMuted' size={SIZE.badge} />
       </Toggle>
       {isOpen && (
-        <>
+        <View onLayout={startsOpen ? undefined : onOpened}>
           <MixedText text={pattern.note} color='textMuted' />
           <TextLink label={labels.pattern.showPhrases} onPress={() => openPattern(pattern)} />
-        </>
+        </View>
       )}
     </Section>
   )

@@ -33,7 +33,7 @@ export const useSession = (): Session => {
     let hasLeftTab = false
     const checkTab = (): void => {
       const tabs = navigation.getState()
-      if (!hasLeftTab && (tabs?.routes[tabs.index]?.name as string | undefined) !== 'Review') {
+      if (!hasLeftTab && tabs?.routes[tabs.index]?.name !== 'Review') {
         hasLeftTab = true
         setIsAway(true)
       }
