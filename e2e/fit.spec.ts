@@ -24,9 +24,9 @@ const GO_THROUGH_REVIEW = `(async () => {
     if (!isInView(find('card-hanzi'))) result.hidden.push('front: ' + hanzi)
     await key(' ')
     if (!isInView(find('card-english'))) result.hidden.push('English: ' + hanzi)
-    // One word of each card, in turn.
     const words = [...find('card').querySelectorAll('[aria-expanded]')].filter(word => !word.closest('[data-testid=pattern]'))
-    const word = words[result.seen % words.length]
+    // The first is the furthest from its gloss.
+    const [word] = words
     word.click()
     await settle()
     const areInView = () => [word, find('gloss')].every(isInView)

@@ -65,9 +65,9 @@ const Flashcard = ({ act, reserved }: FlashcardProps): ReactElement => {
   const listenFirst = useAppSelector(state => state.settings.listenFirst)
   const [opened, setOpened] = useState<{ step: Step; word: number }>()
   const openWord = isFaceUp && opened?.step === step ? opened.word : undefined
-  const { scrollProps, reveal, revealEnd } = useCardScroll(isFaceUp && step, openWord)
+  const { scrollProps, reveal, revealEnd } = useCardScroll(isFaceUp && step)
   const flip = useFlip(step, isFaceUp)
-  const hasControls = !isSideways && !(layout.isTight && openWord !== undefined)
+  const hasControls = !isSideways && !(openWord !== undefined && (layout.isTight || isCompact(room)))
 
   return (
     <Table $padding={padding}>

@@ -1,34 +1,24 @@
-import { type RefObject, useLayoutEffect, useRef } from 'react'
-import type { ScrollView, ScrollViewProps } from 'react-native'
+import { type RefObject, useRef } from 'react'
+import type { ScrollView } from 'react-native'
 
 import { useScrollReset } from '../../../hooks/useScrollReset'
 
 type CardScroll = {
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> }
+  scrollProps: { ref: RefObject<ScrollView | null>; onScroll: () => void }
   /** Scrolls just far enough to show what reaches so far down. */
   reveal: (bottom: number) => void
   revealEnd: () => void
 }
 
 /** Starts each face at its top, and brings into view what a tap opens. */
-export const useCardScroll = (face: unknown, openWord: number | undefined): CardScroll => {
+export const useCardScroll = (face: unknown): CardScroll => {
   const ref = useRef<ScrollView>(null)
-  const measured = useRef({ view: Infinity, bottom: 0 })
-  const onScroll = useScrollReset(face, () => ref.current?.scrollTo({ y: 0, animated: false }))
-  useLayoutEffect(() => {
-    measured.current.bottom = 0
-  }, [face, openWord])
-
-  // A gloss can change the view's height too, and either may be measured first.
-  const measure = (change: Partial<typeof measured.current>): void => {
-    const { view, bottom } = Object.assign(measured.current, change)
-    if (bottom > 0) {
-      ref.current?.scrollTo({ y: Math.max(0, bottom - view), animated: false })
-    }
-  }
+  const scrollTo = (y: number): void => ref.current?.scrollTo({ y, animated: false })
+  const onScroll = useScrollReset(face, () => scrollTo(0))
   return {
-    scrollProps: { ref, onScroll, onLayout: ({ nativeEvent }) => measure({ view: nativeEvent.layout.height }) },
-    reveal: bottom => measure({ bottom }),
+    scrollProps: { ref, onScroll },
+    reveal: bottom =>
+      ref.current?.getNativeScrollRef()?.measure((_x, _y, _width, height) => scrollTo(Math.max(0, bottom - height))),
     revealEnd: () => ref.current?.scrollToEnd(),
   }
 }

@@ -24,7 +24,7 @@ const ENGLISH_EMS = 0.5
 const SHARE_ABOVE = 0.36
 /** From this text size on, the English is too tall to stand between a word and its gloss. */
 const LARGE_TEXT = 1.3
-const HEIGHTS = { tag: 24, gloss: 64, hint: 28, newWords: 32, newWord: 26, pattern: 68 }
+const HEIGHTS = { tag: 24, gloss: 72, hint: 28, newWords: 32, newWord: 26, pattern: 68 }
 
 export type FaceLayout = { sizes: RubySizes; lines: MeasuredWord[][]; top: number }
 
