@@ -15,13 +15,22 @@ export const useClock = (): void => {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined
-    const tick = (): void => {
-      const { payload: now } = store.dispatch(clockRead())
-      const next = Math.min(selectNextDueTime(store.getState()) ?? Infinity, endOfStudyDay(now) + 1)
+    const wait = (): void => {
+      const state = store.getState()
+      const next = Math.min(
+        selectNextDueTime(state) ?? Infinity,
+        endOfStudyDay(state.clock) + 1,
+        state.clock + LONGEST_WAIT_MS,
+      )
       clearTimeout(timer)
-      timer = setTimeout(tick, Math.min(next - now, LONGEST_WAIT_MS))
+      // eslint-disable-next-line @typescript-eslint/no-use-before-define
+      timer = setTimeout(tick, Math.min(next - Date.now(), LONGEST_WAIT_MS))
     }
-    tick()
+    const tick = (): void => {
+      store.dispatch(clockRead())
+      wait()
+    }
+    wait()
     const foreground = AppState.addEventListener('change', tick)
     return () => {
       clearTimeout(timer)

@@ -29,15 +29,14 @@ const Navigator = ({ atHome }: { atHome: boolean }): ReactElement => {
     const timer = setTimeout(loadLaterScreens, HEAD_START_MS)
     return () => clearTimeout(timer)
   }, [])
-  const [isReady, setIsReady] = useState(false)
-  useEffect(() => (isReady ? followInHistory(navigation) : undefined), [isReady, navigation])
+  // The container, as a child, is ready before this runs.
+  useEffect(() => followInHistory(navigation), [navigation])
 
   return (
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       ref={navigation}
       initialState={initialState}
-      onReady={() => setIsReady(true)}
       documentTitle={DOCUMENT_TITLE}
       onStateChange={() => dispatch(clockRead())}
     >

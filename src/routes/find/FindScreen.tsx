@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-static/icons/arrow-left.svg'
-import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
+import { type ReactElement, useEffect, useMemo, useState } from 'react'
 import { FlatList, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -11,7 +11,8 @@ import { Panel, Stack } from '../../components/page/layout'
 import { Body, Caption, SectionTitle, Strong } from '../../components/text/Latin'
 import { formatLabel, labels } from '../../constants/wording'
 import PatternRow from '../../features/phrase/PatternRow'
-import PhraseList from '../../features/phrase/PhraseList'
+import PhraseList, { SCREENFUL } from '../../features/phrase/PhraseList'
+import { useHasSettled } from '../../hooks/useHasSettled'
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
 import { useAppSelector } from '../../store/hooks'
 import { selectStudiedPhrases } from '../../store/schedule'
@@ -24,6 +25,9 @@ import { searchIndexOf } from './rules/searchIndex'
 /** Lets the page come into view first. */
 const INDEX_DELAY_MS = 50
 
+/** While the learner types, only the rows in view are drawn. */
+const PAUSE_MS = 250
+
 const UNDER_KEYBOARD = {
   keyboardShouldPersistTaps: 'handled',
   // A browser would take the focus away at any scroll, even one back to the top.
@@ -34,9 +38,8 @@ const UNDER_KEYBOARD = {
 const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => {
   const course = useAppSelector(selectCourse)
   const studied = useAppSelector(selectStudiedPhrases)
-  const [typed, setTyped] = useState('')
-  // The field shows each letter at once, and a fast typist skips the results in between.
-  const text = useDeferredValue(typed)
+  const [text, setText] = useState('')
+  const hasPaused = useHasSettled(text, PAUSE_MS)
   const [keyboard, insets] = [useKeyboardHeight(), useSafeAreaInsets()]
   useEffect(() => {
     const timer = setTimeout(() => searchIndexOf(course), INDEX_DELAY_MS)
@@ -47,12 +50,14 @@ const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => 
     ...UNDER_KEYBOARD,
     ListFooterComponent: <View style={{ height: keyboard && keyboard + insets.bottom }} />,
   }
-  const results = (): ReactElement => {
+  const [phrases, patterns] = useMemo(() => {
     const query = readQuery(text)
-    const phrases = findPhrases(course, query, studied)
+    return text.trim() ? [findPhrases(course, query, studied), findPatterns(course, query)] : [[], []]
+  }, [course, studied, text])
+  const results = (): ReactElement => {
     const heading = (
       <Stack>
-        {findPatterns(course, query).map(pattern => (
+        {patterns.map(pattern => (
           <PatternRow key={pattern.id} pattern={pattern} />
         ))}
         <View role='status'>
@@ -67,7 +72,15 @@ const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => 
         </View>
       </Stack>
     )
-    return <PhraseList {...list} rowTestID='found' entries={phrases} scrollKey={text} ListHeaderComponent={heading} />
+    return (
+      <PhraseList
+        {...list}
+        rowTestID='found'
+        entries={hasPaused ? phrases : phrases.slice(0, SCREENFUL)}
+        scrollKey={text}
+        ListHeaderComponent={heading}
+      />
+    )
   }
 
   return (
@@ -76,7 +89,7 @@ const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => 
       header={
         <TopBar ground='band'>
           <IconButton drawing={ArrowLeft} label={labels.common.back} color='onBand' onPress={navigation.goBack} />
-          <SearchField isEmpty={typed === ''} onChange={setTyped} />
+          <SearchField isEmpty={text === ''} onChange={setText} />
         </TopBar>
       }
     >

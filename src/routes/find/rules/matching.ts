@@ -36,11 +36,16 @@ const reach = (cells: Cell[], at: number, signs: Sign[], from: number): Reach | 
   return found ?? (cell.isErhua ? reach(cells, at + 1, signs, from) : undefined)
 }
 
-const mayStartAt = ({ forms, spellings, isErhua }: Cell, { sign }: Sign): boolean =>
-  sign > 'z' ? forms.includes(sign) : !isErhua && spellings[0]?.[0] === sign
+const isCharacter = ({ sign }: Sign): boolean => sign > 'z'
+
+const mayStartAt = ({ forms, spellings, isErhua }: Cell, typed: Sign): boolean =>
+  isCharacter(typed) ? forms.includes(typed.sign) : !isErhua && spellings[0]?.[0] === typed.sign
 
 /** Characters, pinyin or both in one run, as an input method leaves them while it composes. */
-export const matchChinese = ({ cells }: Indexed, signs: Sign[]): Match | undefined => {
+export const matchChinese = ({ cells, forms }: Indexed, signs: Sign[]): Match | undefined => {
+  if (signs[0] && isCharacter(signs[0]) && !forms.includes(signs[0].sign)) {
+    return undefined
+  }
   let best: Match | undefined
   for (let at = 0; signs[0] && at < cells.length && best?.fit !== FIT.wholeWords; at += 1) {
     const first = cells[at] as Cell

@@ -22,7 +22,8 @@ export type Cell = {
   pinyin: Span
 }
 
-export type Indexed = { phrase: Phrase; cells: Cell[]; words: { text: string; span: Span }[] }
+/** `forms` holds those of all its cells, which rules most phrases out at a glance. */
+export type Indexed = { phrase: Phrase; cells: Cell[]; forms: string; words: { text: string; span: Span }[] }
 
 const ERHUA = ['r', 'er']
 const OWN_TONES: Record<string, number> = { 一: 1, 不: 4 }
@@ -81,6 +82,7 @@ export const searchIndexOf = memoize(({ phrasesById, dictionary }: Course): Inde
   return [...phrasesById.values()].map(phrase => ({
     phrase,
     cells: cellsOf(phrase, dictionary, forms),
+    forms: phrase.hanzi.replace(/./g, character => forms.get(character) ?? character),
     words: [...phrase.english.matchAll(ENGLISH_WORD)]
       .map(match => ({ text: bare(match[0]), span: [match.index, match.index + match[0].length] as Span }))
       .filter(word => word.text !== ''),
