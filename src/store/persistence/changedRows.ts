@@ -1,6 +1,6 @@
 import range from 'lodash/range'
 
-import { PAGE_SIZE, type SavedState, rowKey } from './format'
+import { PAGED_TABLES, PAGE_SIZE, type PagedTable, type SavedState, rowKey } from './format'
 
 /** A null value removes the row. */
 export type RowChange = [key: string, value: string | null]
@@ -19,7 +19,7 @@ const changedGroups = (table: 'progress' | 'days', before: SavedState, after: Sa
     return [rowKey(after.generation, table, name), group ? JSON.stringify(Object.values(group)) : null]
   })
 
-const changedPages = (table: 'attempts' | 'rounds', before: SavedState, after: SavedState): RowChange[] => {
+const changedPages = (table: PagedTable, before: SavedState, after: SavedState): RowChange[] => {
   const length = before[table] === after[table] ? 0 : Math.max(before[table].length, after[table].length)
   return range(Math.ceil(length / PAGE_SIZE)).flatMap((page): RowChange[] => {
     const pageOf = (state: SavedState): object[] => state[table].slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)
@@ -29,12 +29,15 @@ const changedPages = (table: 'attempts' | 'rounds', before: SavedState, after: S
   })
 }
 
-/** The rows of `after`, its head aside, that differ from `before`. */
-export const changedRows = (before: SavedState, after: SavedState): RowChange[] => [
+export const changedAnswerRows = (before: SavedState, after: SavedState): RowChange[] => [
   ...changedGroups('progress', before, after),
   ...changedGroups('days', before, after),
-  ...changedPages('attempts', before, after),
-  ...changedPages('rounds', before, after),
+]
+
+/** The rows of `after`, its head aside, that differ from `before`. */
+export const changedRows = (before: SavedState, after: SavedState): RowChange[] => [
+  ...changedAnswerRows(before, after),
+  ...PAGED_TABLES.flatMap(table => changedPages(table, before, after)),
   ...changedNames(before.setAside, after.setAside).map((name): RowChange => [
     rowKey(after.generation, 'setAside', name),
     after.setAside[name] ?? null,

@@ -17,6 +17,10 @@ export const SAVED_SLICES = Object.keys(NOTHING_SAVED) as (keyof SavedState)[]
 
 export type Table = Exclude<keyof LearnerData, 'settings'>
 
+export const PAGED_TABLES = ['attempts', 'rounds'] as const
+
+export type PagedTable = (typeof PAGED_TABLES)[number]
+
 export const generationPrefix = (generation: string): string => `${KEY_PREFIX}${generation}/`
 
 export const rowKey = (generation: string, table: Table, name: string | number): string =>

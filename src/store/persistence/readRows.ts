@@ -10,7 +10,7 @@ import { mergeData } from '../../models/merge'
 import { packedAttemptSchema } from '../../models/packedAttempt'
 import { parseJson } from '../../models/parseJson'
 import { roundSchema } from '../../models/quiz'
-import { HEAD_KEY, KEY_PREFIX, PAGE_SIZE, type Table, checksumOf, rowKey } from './format'
+import { HEAD_KEY, KEY_PREFIX, PAGE_SIZE, type PagedTable, type Table, checksumOf, rowKey } from './format'
 import { readHead } from './readHead'
 
 export type Rows = Map<string, string>
@@ -51,7 +51,7 @@ const readGeneration = (rows: Rows, generation: string, report: Report): Learner
     return sound
   }
 
-  const readPages = <Entry>(part: 'attempts' | 'rounds', schema: v.GenericSchema<Entry>): Entry[] => {
+  const readPages = <Entry>(part: PagedTable, schema: v.GenericSchema<Entry>): Entry[] => {
     const names = sortBy(namesIn(part), Number)
     const pages = names.map(name => readRow(part, name, schema))
     const isInPlace = (page: Entry[], index: number): boolean =>

@@ -1,17 +1,26 @@
 import noop from 'lodash/noop'
+import { v4 as uuid } from 'uuid'
 
 import type { DeviceStorage } from '../../services/keyValueStorage'
-import { type RowChange, changedRows } from './changedRows'
-import { HEAD_KEY, NOTHING_SAVED, SAVED_SLICES, type SavedState, generationPrefix, headRow } from './format'
-import { putRow, removeOtherRows, settleAll } from './rowOperations'
+import { type RowChange, changedAnswerRows, changedRows } from './changedRows'
+import {
+  HEAD_KEY,
+  NOTHING_SAVED,
+  PAGED_TABLES,
+  type PagedTable,
+  SAVED_SLICES,
+  type SavedState,
+  headRow,
+  rowKey,
+} from './format'
+import { appendToPages, putRow, removeOtherRows, settleAll } from './rowOperations'
 
 const RETRY_MS = 10_000
-const ANSWER_ROW = /\/(progress|days)\//
 
 type RowWriter = {
   /** Says what storage holds. Until then, only a state of a new generation is written. */
   startFrom: (stored: SavedState) => void
-  /** Says which generation the head names, where its rows have to be replaced. */
+  /** Names the stored generation, if there is one to believe. It takes the learner's work while a replace fails. */
   startBeside: (generation: string | undefined) => void
   /** Rejects if a row could not be written. It is tried again with the next write, and on a timer. */
   write: (state: SavedState) => Promise<void>
@@ -20,22 +29,45 @@ type RowWriter = {
 
 /** Keeps the state as small rows, and writes only those that changed since they were last written. */
 export const createRowWriter = (storage: DeviceStorage): RowWriter => {
+  /** The generation that a restart would read. Without a head it reads them all, so any will do. */
+  let inUse = { generation: uuid(), hasHead: false }
+  /** Rows that the generation in use lacks. */
   const unwritten = new Map<string, string | null>()
+  /** Quizzes and rounds that it lacks while a replace waits, whose pages may be cut elsewhere. */
+  const unpaged = new Set<[table: PagedTable, entry: object]>()
   let latest = NOTHING_SAVED
-  /** The state whose rows are in use. Undefined while those in storage are damaged or out of date. */
+  /** The state that the head stands for. Undefined while the rows in storage are damaged or out of date. */
   let committed: SavedState | undefined
-  let namedByHead: string | undefined
   let sweptFor: string | undefined
   let isBehind = false
   let queue = Promise.resolve()
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  const markUnwritten = (before: SavedState): void =>
-    changedRows(before, latest).forEach(([key, value]) => unwritten.set(key, value))
+  const markUnwritten = (before: SavedState): void => {
+    const { generation } = inUse
+    const isInPlace = latest.generation === generation
+    const rows = isInPlace ? changedRows(before, latest) : changedAnswerRows(before, { ...latest, generation })
+    rows.forEach(([key, value]) => unwritten.set(key, value))
+    if (!isInPlace) {
+      PAGED_TABLES.forEach(table => latest[table].slice(before[table].length).forEach(end => unpaged.add([table, end])))
+    }
+  }
 
-  const markWritten = ([key, value]: RowChange): void => {
-    if (unwritten.get(key) === value) {
-      unwritten.delete(key)
+  const putUnwritten = (): Promise<void>[] =>
+    [...unwritten].map(async ([key, value]) => {
+      await putRow(storage, [key, value])
+      if (unwritten.get(key) === value) {
+        unwritten.delete(key)
+      }
+    })
+
+  const appendUnpaged = async (): Promise<void> => {
+    const [next] = unpaged
+    // A page that is still to be written would overwrite what is added to it.
+    if (next && unwritten.size === 0) {
+      await appendToPages(storage, inUse.generation, ...next)
+      unpaged.delete(next)
+      await appendUnpaged()
     }
   }
 
@@ -45,7 +77,14 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
       await storage.setItem(HEAD_KEY, head)
     }
     committed = state
-    namedByHead = state.generation
+    if (inUse.generation !== state.generation) {
+      inUse = { generation: state.generation, hasHead: true }
+      unwritten.clear()
+      unpaged.clear()
+      if (latest.generation === state.generation) {
+        markUnwritten(state)
+      }
+    }
     if (sweptFor !== state.generation) {
       // Other rows are never read, so a failure can wait for the next write.
       sweptFor = await removeOtherRows(storage, state.generation).then(
@@ -55,34 +94,40 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
     }
   }
 
-  /** Frees the room that a failed replace took, and saves the answers given since among the rows that will be read. */
-  const fallBack = async ({ generation }: SavedState, rows: RowChange[], since: RowChange[]): Promise<void> => {
-    if (!(await storage.getItem(HEAD_KEY))?.includes(generation)) {
-      const answers = new Map(since.filter(([key]) => ANSWER_ROW.test(key)))
-      const moved = (key: string): string =>
-        key.replace(generationPrefix(generation), generationPrefix(namedByHead ?? generation))
-      await settleAll(rows.filter(([key]) => !answers.has(key)).map(([key]) => storage.removeItem(key)))
-      await settleAll([...answers].map(([key, value]) => putRow(storage, [moved(key), value])))
-    }
+  /** Frees the room that a failed replace took, and saves the learner's work since among the rows in use. */
+  const fallBack = async (rows: RowChange[]): Promise<void> => {
+    const { generation, hasHead } = inUse
+    await settleAll(rows.map(([key]) => storage.removeItem(key)))
+    // First, as an answer or a setting may overwrite the damaged row.
+    await Promise.allSettled(
+      Object.entries(latest.setAside)
+        .filter(([name]) => !PAGED_TABLES.some(table => name.startsWith(table)))
+        .map(([name, text]) => storage.setItem(rowKey(generation, 'setAside', name), text)),
+    )
+    await Promise.allSettled([
+      ...putUnwritten(),
+      hasHead && storage.setItem(HEAD_KEY, headRow({ ...latest, generation })),
+    ])
+    await appendUnpaged()
   }
 
   /** The one step behind reset, restore, repair and migration. A cut at any point leaves the old state or the new. */
   const replace = async (state: SavedState): Promise<void> => {
-    const since = [...unwritten]
     const rows = changedRows(NOTHING_SAVED, state)
-    if (committed && rows.length > 0) {
-      // Rows beside a head that is missing, or has no checksum, would be read as progress after a cut.
-      await commit(committed)
-    }
     try {
-      const removals = since.filter(([, value]) => value === null)
-      await settleAll([...rows, ...removals].map(row => putRow(storage, row)))
+      if (committed && rows.length > 0) {
+        // Rows beside a head that is missing, or has no checksum, would be read as progress after a cut.
+        await commit(committed)
+      }
+      await settleAll(rows.map(row => putRow(storage, row)))
+      await commit(state)
     } catch (error) {
-      await fallBack(state, rows, since)
+      // A write that reports a failure may have gone through.
+      if (!(await storage.getItem(HEAD_KEY))?.includes(state.generation)) {
+        await fallBack(rows)
+      }
       throw error
     }
-    await commit(state)
-    since.forEach(markWritten)
   }
 
   const save = async (): Promise<void> => {
@@ -96,10 +141,7 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
       // A first write, or the browser has cleared the site's data under the open app.
       markUnwritten(NOTHING_SAVED)
     }
-    await settleAll([
-      commit(latest, storedHead),
-      ...[...unwritten].map(row => putRow(storage, row).then(() => markWritten(row))),
-    ])
+    await settleAll([commit(latest, storedHead), ...putUnwritten()])
   }
 
   const enqueue = (): Promise<void> => {
@@ -120,10 +162,11 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
     startFrom: stored => {
       latest = stored
       committed = stored
+      inUse = { generation: stored.generation, hasHead: true }
     },
 
     startBeside: generation => {
-      namedByHead = generation
+      inUse = generation === undefined ? inUse : { generation, hasHead: true }
     },
 
     write: state => {
@@ -135,8 +178,6 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
       latest = { ...state }
       if (state.generation === before.generation) {
         markUnwritten(before)
-      } else {
-        unwritten.clear()
       }
       return enqueue()
     },

@@ -168,22 +168,59 @@ describe('replacing', () => {
       ['a restore', usual, () => restoreBackup(backup)],
       ['a migration', firstVersionRows(learner), undefined],
       ['a repair', damaged('rounds/1'), keepWhatWasRead],
+      ['a repair of an early page', damaged('rounds/0'), keepWhatWasRead],
       ['a repair of the head', damaged('head'), keepWhatWasRead],
-    ])('keeps later answers through %s, launch after launch', async (_, rows, replace) => {
+    ])('keeps later answers, quizzes and rounds through %s, launch after launch', async (_, rows, replace) => {
       const storage = cramped(rows)
       for (const id of ['h1-0001', 'h1-0002', 'h2-0001']) {
         jest.clearAllTimers()
         const store = await openStore(storage)
+        const { attempts, rounds } = store.getState()
         if (replace) {
           store.dispatch(replace())
         }
         await drain()
         store.dispatch(answer(id, false))
+        store.dispatch(finishQuiz())
+        await drain()
+        store.dispatch(roundFinished({ level: 1, unit: 1, correct: 3, total: 10 }))
         await drain()
         const reopened = (await reopen(storage)).getState()
         expect(selectRecord(reopened, id)).toEqual(selectRecord(store.getState(), id))
-        expect(reopened.attempts).toHaveLength(101)
+        expect(reopened.attempts).toHaveLength(attempts.length + 1)
+        expect(reopened.rounds).toHaveLength(rounds.length + 1)
       }
+    })
+
+    it('keeps a later setting', async () => {
+      const storage = cramped(usual)
+      const store = await openStore(storage)
+      store.dispatch(restoreBackup(backup))
+      store.dispatch(switchSet({ name: 'haptics', on: false }))
+      await drain()
+      expect((await reopen(storage)).getState().settings.haptics).toBe(false)
+    })
+
+    it('keeps an answer that had failed before the restore', async () => {
+      const storage = cramped(usual)
+      const store = await openStore(storage)
+      storage.before = rejecting('setItem')
+      store.dispatch(answer('h3-0001'))
+      store.dispatch(restoreBackup(backup))
+      await drain()
+      storage.before = rejecting()
+      await jest.advanceTimersByTimeAsync(10_000)
+      expect(selectRecord((await reopen(storage)).getState(), 'h3-0001')?.box).toBe(1)
+    })
+
+    it('sets a damaged unit aside before an answer overwrites it', async () => {
+      const storage = cramped(damaged('progress/1-1'))
+      const store = await openStore(storage)
+      store.dispatch(keepWhatWasRead())
+      store.dispatch(answer('h1-0001'))
+      await drain()
+      const reopened = (await reopen(storage)).getState()
+      expect([selectRecord(reopened, 'h1-0001')?.box, Object.values(reopened.setAside)]).toEqual([1, ['{x']])
     })
 
     it('writes all of a restore once the store is cleared', async () => {
@@ -195,6 +232,22 @@ describe('replacing', () => {
       await jest.advanceTimersByTimeAsync(60_000)
       expect(savedPart(await reopen(storage))).toEqual(savedPart(store))
     })
+  })
+
+  it.each([
+    ['a restore', usual, [restoreBackup(backup)]],
+    ['a migration', firstVersionRows(learner), []],
+  ])('keeps a later answer when the head of %s cannot be written', async (_, rows, steps) => {
+    const storage = createMemoryStorage(rows)
+    storage.before = (operation, key) =>
+      operation === 'setItem' && key === HEAD_KEY ? Promise.reject(new Error('full')) : undefined
+    const store = await openStore(storage)
+    steps.forEach(step => store.dispatch(step))
+    await drain()
+    store.dispatch(answer('h3-0001'))
+    await drain()
+    const reopened = (await reopen(storage)).getState()
+    expect([selectRecord(reopened, 'h3-0001')?.box, entriesOf(reopened.progress).length]).toEqual([1, 61])
   })
 
   it('removes every row on a reset, set-aside ones too, at the next write if it must', async () => {
