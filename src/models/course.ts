@@ -31,6 +31,8 @@ export type Phrase = UnitRef & {
   newWords: number[]
   /** Indexes of the segments that form a tight group with the next one, for the change of third tones. */
   tight?: number[]
+  /** Indexes of the segments that end a group of words, and so keep a third tone before another. */
+  breaks?: number[]
   /** The ids of the one or two patterns that the phrase shows best. */
   patterns?: string[]
 }

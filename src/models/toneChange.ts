@@ -1,6 +1,9 @@
 import type { Phrase } from './course'
 import { NEUTRAL, type Syllable, type Tone, syllablesOf, withoutPunctuation } from './pinyin'
 
+/** All that settles how a phrase is said. */
+export type Utterance = Pick<Phrase, 'segments' | 'pinyin' | 'tight' | 'breaks'>
+
 export type SpokenSyllable = Syllable & {
   /** Differs from `tone` where a third tone is said as a second. */
   spokenTone: Tone
@@ -35,10 +38,16 @@ const sayBefore = (word: SpokenWord, next: SpokenWord | undefined): SpokenWord =
   return { ...word, syllables: [...word.syllables.slice(0, -1), { ...last, spokenTone: 2 }] }
 }
 
-/** The tones that the voice says: changed inside words, then inside tight groups, then between words from the right. */
-export const spokenWords = ({ segments, pinyin, tight }: Pick<Phrase, 'segments' | 'pinyin' | 'tight'>): SpokenWord[] =>
+/**
+ * The tones that the voice says: changed inside words, then inside tight groups, then between words from the right,
+ * and never across punctuation or a break.
+ */
+export const spokenWords = ({ segments, pinyin, tight, breaks }: Utterance): SpokenWord[] =>
   pinyin
     .split(' ')
     .map((token, index) => sayAlone(segments[index] ?? '', token))
     .map((word, index, words) => (tight?.includes(index) ? sayBefore(word, words[index + 1]) : word))
-    .reduceRight<SpokenWord[]>((later, word) => [sayBefore(word, later[0]), ...later], [])
+    .reduceRight<SpokenWord[]>(
+      (later, word, index) => [breaks?.includes(index) ? word : sayBefore(word, later[0]), ...later],
+      [],
+    )

@@ -24,7 +24,8 @@ export const buildLevels = (course: CourseSource, wanted: LevelSource[]): Pack =
     const { level } = source
     const glossary = glossaryFor(source, course)
     const { units, lines } = readLevel(source)
-    const phrases = readEach(lines, ({ order, hanzi, pinyin, english, words, blankable, tight, patterns }) => {
+    const phrases = readEach(lines, line => {
+      const { order, hanzi, pinyin, english, words, blankable, tight, breaks, patterns } = line
       checkPatternIds(patterns, level, known)
       const id = phraseIdOf(level, order)
       const senses = words.map(word => {
@@ -34,7 +35,11 @@ export const buildLevels = (course: CourseSource, wanted: LevelSource[]): Pack =
       })
       const segments = words.map(word => word.segment)
       const unit = unitOfOrder(order)
-      const marks = { ...(tight.length > 0 && { tight }), ...(patterns.length > 0 && { patterns }) }
+      const marks = {
+        ...(tight.length > 0 && { tight }),
+        ...(breaks.length > 0 && { breaks }),
+        ...(patterns.length > 0 && { patterns }),
+      }
       const audioFile = `${id}.mp3`
       const game = { blankable, distractors: '' }
       return { id, level, unit, order, hanzi, pinyin, english, segments, audioFile, ...game, senses, ...marks }

@@ -1,7 +1,7 @@
 import { withoutPunctuation } from '../../src/models/pinyin'
 import { numberedReading } from './reading'
 import { check, fieldsOf } from './sourceFile'
-import { TIGHT_MARK, idleMark } from './thirdTones'
+import { BREAK_MARK, TIGHT_MARK, idleMark } from './thirdTones'
 import * as kinds from './typing'
 
 export type WordUse = { segment: string; label: string | undefined; reading: string }
@@ -14,6 +14,7 @@ export type PhraseLine = {
   words: WordUse[]
   blankable: number[]
   tight: number[]
+  breaks: number[]
   patterns: string[]
 }
 
@@ -22,6 +23,7 @@ const OPTIONAL_FIELDS = { 'pattern ids': kinds.idList }
 
 const PUNCTUATION = `[${Object.keys(kinds.LATIN_MARKS).join('')}]`
 const WORD_BREAK = new RegExp(`(?<=${PUNCTUATION}) ?(?!$)| `)
+const GROUP_MARK = new RegExp(`[${TIGHT_MARK}${BREAK_MARK}]`, 'g')
 const WORD = new RegExp(`^((?:\\p{Script=Han}|\\[\\p{Script=Han}+\\])+)(?:@([a-z0-9-]+))?(${PUNCTUATION}?)$`, 'u')
 
 const withoutBrackets = (text: string): string => text.replace(/[[\]]/g, '')
@@ -46,18 +48,26 @@ const bracketedIndexes = (marked: string): number[] =>
     return [...inside].map((_, offset) => start + offset)
   })
 
-/** The words, and the indexes of those that a tight mark joins to the next. */
-const splitWords = (chinese: string): { sources: string[]; tight: number[] } => {
-  const groups = chinese.split(TIGHT_MARK).map(group => group.trim().split(WORD_BREAK))
-  const sources = groups.flat()
-  check(sources.every(Boolean), `a ${TIGHT_MARK} must stand between two words`)
-  return { sources, tight: groups.slice(1).map((_, index) => groups.slice(0, index + 1).flat().length - 1) }
+/** The words, and for each any tight mark or break after it. */
+const splitWords = (chinese: string): { sources: string[]; marks: (string | undefined)[] } => {
+  const between = chinese.match(GROUP_MARK) ?? []
+  const groups = chinese.split(GROUP_MARK).map(group => group.trim().split(WORD_BREAK))
+  groups.forEach((group, index) =>
+    check(group.every(Boolean), `a ${between[index] ?? between.at(-1)} must stand between two words`),
+  )
+  return {
+    sources: groups.flat(),
+    marks: groups.flatMap((group, index) => [...group.slice(1).map(() => undefined), between[index]]),
+  }
 }
+
+const indexesOf = (wanted: string, marks: (string | undefined)[]): number[] =>
+  marks.flatMap((mark, index) => (mark === wanted ? [index] : []))
 
 export const readPhraseLine = (text: string): PhraseLine => {
   const [number = '', chinese = '', pinyin = '', english = '', ids = ''] = fieldsOf(text, FIELDS, OPTIONAL_FIELDS)
   check(/^\d+$/.test(number), `"${number}" is not a phrase number`)
-  const { sources, tight } = splitWords(chinese)
+  const { sources, marks } = splitWords(chinese)
   const tokens = pinyin.split(' ')
   check(sources.length === tokens.length, `has ${sources.length} words but ${tokens.length} pinyin tokens`)
   const words = sources.map((source, index) => readWord(source, tokens[index] ?? ''))
@@ -67,8 +77,10 @@ export const readPhraseLine = (text: string): PhraseLine => {
   check(blankable.length > 0, 'needs at least one character in [brackets] for the fill-in game')
   check(!/\p{Script=Han}/u.test(english), 'the English holds Chinese characters')
   const segments = words.map(word => word.use.segment)
-  const idle = idleMark({ segments, pinyin, tight })
-  check(idle === undefined, `the ${TIGHT_MARK} after ${segments[idle ?? 0]} changes no tone; put a space there`)
+  const tight = indexesOf(TIGHT_MARK, marks)
+  const breaks = indexesOf(BREAK_MARK, marks)
+  const idle = idleMark({ segments, pinyin, tight, breaks })
+  check(idle === undefined, `the ${marks[idle ?? 0]} after ${segments[idle ?? 0]} changes no tone; put a space there`)
   return {
     order: Number(number),
     hanzi: withoutBrackets(marked),
@@ -77,6 +89,7 @@ export const readPhraseLine = (text: string): PhraseLine => {
     words: words.map(word => word.use),
     blankable,
     tight,
+    breaks,
     patterns: ids ? ids.split(' ') : [],
   }
 }

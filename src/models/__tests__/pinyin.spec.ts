@@ -68,6 +68,15 @@ describe('third tones', () => {
   ])('in %s (%s), tight after %j, are said %s', (words, pinyin, tight, tones) => {
     expect(tonesOf(spokenWords({ segments: words.split(' '), pinyin, tight }))).toBe(tones)
   })
+
+  it.each([
+    ['里 有 老虎', 'lǐ yǒu lǎohǔ.', [], '2 3 23'],
+    ['里 有 老虎', 'lǐ yǒu lǎohǔ.', [0], '3 3 23'],
+    ['一百 米 仅', 'yìbǎi mǐ jǐn.', [], '43 2 3'],
+    ['一百 米 仅', 'yìbǎi mǐ jǐn.', [1], '42 3 3'],
+  ])('in %s (%s), with a break after %j, are said %s', (words, pinyin, breaks, tones) => {
+    expect(tonesOf(spokenWords({ segments: words.split(' '), pinyin, breaks }))).toBe(tones)
+  })
 })
 
 describe('words', () => {

@@ -1,9 +1,10 @@
 import type { Phrase } from '../../../src/models/course'
+import type { Utterance } from '../../../src/models/toneChange'
 import { sha256Of } from '../files'
 import { RECIPE } from '../recipe'
 import { type Script, scriptOf } from '../speech/script'
 
-export type PhraseToSay = Pick<Phrase, 'id' | 'hanzi' | 'pinyin' | 'segments' | 'tight' | 'audioFile'>
+export type PhraseToSay = Utterance & Pick<Phrase, 'id' | 'hanzi' | 'audioFile'>
 
 export type Clip = {
   phrase: PhraseToSay

@@ -1,6 +1,5 @@
-import type { Phrase } from '../../../src/models/course'
 import { type Tone, withoutPunctuation } from '../../../src/models/pinyin'
-import { type SpokenWord, spokenWords } from '../../../src/models/toneChange'
+import { type SpokenWord, type Utterance, spokenWords } from '../../../src/models/toneChange'
 import { LEAD } from '../recipe'
 import { pitchTargets } from './intonation'
 import { spell } from './phonemes'
@@ -68,7 +67,7 @@ const checkAllRead = (words: SpokenWord[], pinyin: string): void =>
 const numbered = ({ syllables, punctuation }: SpokenWord): string =>
   syllables.map(({ sound, erhua, spokenTone }) => `${sound}${erhua ? 'r' : ''}${spokenTone}`).join('') + punctuation
 
-export const scriptOf = (phrase: Pick<Phrase, 'segments' | 'pinyin' | 'tight'>): Script => {
+export const scriptOf = (phrase: Utterance): Script => {
   const words = spokenWords(phrase)
   checkAllRead(words, phrase.pinyin)
   const targets = pitchTargets(words)

@@ -59,6 +59,7 @@ describe('the pack', () => {
           senses: v.array(v.nullable(index)),
           newWords: v.array(index),
           tight: v.optional(some(index)),
+          breaks: v.optional(some(index)),
           patterns: v.optional(v.pipe(some(v.string()), v.maxLength(2))),
         }),
       ),

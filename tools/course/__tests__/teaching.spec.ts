@@ -119,6 +119,30 @@ describe('tight groups', () => {
   })
 })
 
+describe('breaks', () => {
+  const saying = (words: string) => courseWith('hsk1/phrases.txt', '我 有 [两]+碗 米饭。', words)
+
+  it('reach the pack, and show in the runs of third tones', () => {
+    const { phrases } = buildPack(saying('我/有 [两]+碗 米饭。'))
+    expect(phrases.map(({ breaks }) => breaks)).toEqual([[0], undefined, undefined])
+    expect(phrases.flatMap(thirdToneRuns)).toEqual(['我/有 两+碗 米饭 wǒ yǒu liáng wán mǐfàn (3 3 2 2 3)'])
+  })
+
+  it.each(['我／有 [两]＋碗 米饭。', '我 / 有 [两]+碗 米饭。'])('may be typed as %s', words => {
+    expect(buildPack(saying(words))).toEqual(buildPack(saying('我/有 [两]+碗 米饭。')))
+  })
+
+  it.each([
+    ['我 有/[两]+碗 米饭。', 'the / after 有 changes no tone'],
+    ['我 有 [两]+碗/米饭。', 'the + after 两 changes no tone'],
+    ['/我 有 [两]+碗 米饭。', 'a / must stand between two words'],
+    ['我 有 [两]+/碗 米饭。', 'a / must stand between two words'],
+    ['我 有 [两]+碗 米饭。/', 'a / must stand between two words'],
+  ])('stop the build at %s', (words, message) => {
+    expect(() => buildPack(saying(words))).toThrow(`:2: ${message}`)
+  })
+})
+
 describe('a word written in two ways', () => {
   const saying = (words: string, lookalikes?: string) =>
     courseWith('hsk2/phrases.txt', '碗。 | wǒ yě huán wǎn.', words, lookalikes)
