@@ -2,8 +2,8 @@ import { type Locator, type Page, expect } from '@playwright/test'
 
 import { DEFAULT_SETTINGS } from '../src/models/settings'
 import { phrases } from '../src/testing/course'
-import { veteran } from '../src/testing/learners'
-import { seedBrowser } from '../tools/seedBrowser'
+import { DAY, type Learner, recordOf, savedRows, veteran } from '../src/testing/learners'
+import { putRows } from '../tools/seedBrowser'
 import { button, open, press, test } from './support/app'
 
 test.use({ hasTouch: true, viewport: { width: 375, height: 667 } })
@@ -50,9 +50,11 @@ const doubleTapper = async (page: Page) => {
   }
 }
 
-const start = async (page: Page, address: string) => {
-  const settings = { ...DEFAULT_SETTINGS, autoplayAudio: false, lastUnit: { level: 1, unit: 2 } }
-  await seedBrowser(page, { ...veteran(phrases.slice(0, 300), 2, Date.now()), settings })
+const rowsOf = (learner: Learner) =>
+  savedRows({ ...learner, settings: { ...DEFAULT_SETTINGS, autoplayAudio: false, lastUnit: { level: 1, unit: 2 } } })
+
+const start = async (page: Page, address: string, rows = rowsOf(veteran(phrases.slice(0, 300), 2, Date.now()))) => {
+  await putRows(page, rows)
   await open(page, address)
   const twice = await doubleTapper(page)
   const shown = (testId: string) => page.getByTestId(testId).locator('visible=true').first()
@@ -109,11 +111,14 @@ test('a double tap acts once in a deck and its summary', async ({ page }) => {
 test('a double tap acts once in the game, a quiz and its dialog', async ({ page }) => {
   const { twice, tap, shown } = await start(page, 'hsk/1/1')
   await tap('Fill-in Game')
-  for (let tile = await page.getByTestId('slot').count(); tile > 0; tile -= 1) {
-    await press(page.getByTestId('tile').nth(tile))
+  for (let puzzle = 0; puzzle < 10; puzzle += 1) {
+    for (let tile = await page.getByTestId('slot').count(); tile > 0; tile -= 1) {
+      await press(page.getByTestId('tile').nth(tile))
+    }
+    await tap('Check')
+    await tap('Next')
   }
-  await tap('Check')
-  await tap('Next')
+  await tap('Play again')
   await tap('Close')
   await tap('Quiz')
   await tap('Close')
@@ -145,11 +150,45 @@ test('a double tap acts once in Progress, Settings and their dialogs', async ({ 
   await tap('Pinyin and tones')
   await tap('Done')
   await tap('Back')
-  page.once('filechooser', chooser => chooser.setFiles('src/__tests__/fixtures/backup-1.json'))
-  await tap(/Restore backup/, 0.8)
-  await tap('Cancel')
+  let downloads = 0
+  page.on('download', () => {
+    downloads += 1
+  })
+  await tap(/Save backup/)
+  page.on('filechooser', chooser => chooser.setFiles('src/__tests__/fixtures/backup-1.json'))
+  for (const choice of ['Cancel', 'Restore']) {
+    await tap(/Restore backup/, 0.8)
+    await tap(choice)
+  }
+  expect(downloads).toBe(1)
   await tap('Reset all progress', 0.8)
   await tap('Reset')
+})
+
+test("a double tap acts once on a deck's offers, and in Review with nothing due", async ({ page }) => {
+  const answeredToday = phrases.slice(0, 25).map(({ id }) => recordOf(id, 1, Date.now() + DAY))
+  const { twice, tap, shown } = await start(page, 'flashcards/1/1', rowsOf({ records: answeredToday }))
+  await tap('Practise without grading')
+  await open(page, 'flashcards/1/2')
+  await tap(/Study all/)
+  await tap('Close')
+  await twice(shown('tab-review'))
+  await tap(/Learn 5/)
+})
+
+test('a double tap acts once where progress cannot be read, and in the dialog that erases it', async ({ page }) => {
+  const damaged = rowsOf({ records: [recordOf('h1-0001', 1, Date.now())] }).map(([key]): [string, string] => [
+    key,
+    '{x',
+  ])
+  const { tap } = await start(page, '', damaged)
+  await tap('Carry on')
+  await putRows(page, [['hsk-phrases/head', '{"format":99}']])
+  await open(page)
+  for (const choice of ['Cancel', 'Erase']) {
+    await tap(/^Erase/, 0.8)
+    await tap(choice)
+  }
 })
 
 test('Undo may be tapped as fast as one likes', async ({ page }) => {

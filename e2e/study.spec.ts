@@ -96,6 +96,19 @@ test('keys flip, grade, replay and undo, and do nothing on the front', async ({ 
   await expect.poll(() => savedText(page)).not.toContain('h1-0001')
 })
 
+for (const key of ['Enter', 'Space']) {
+  test(`holding ${key} flips one card and grades none`, async ({ page }) => {
+    await open(page, 'flashcards/1/1')
+    await button(page, 'Show answer').focus()
+    for (let repeat = 0; repeat < 6; repeat += 1) {
+      await page.keyboard.down(key)
+    }
+    await page.keyboard.up(key)
+    await expect(page.getByTestId('card-english')).toHaveText('Hello!')
+    await expect(page.getByTestId('position')).toHaveText('1 / 20')
+  })
+}
+
 test('swipes grade, and a short drag neither grades nor opens a gloss', async ({ page }) => {
   await open(page, 'flashcards/1/1')
   await flip(page)

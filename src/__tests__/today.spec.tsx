@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { TONE_EXAMPLES } from '../routes/tones/examples'
 import { course, phrases } from '../testing/course'
@@ -38,6 +38,14 @@ describe('Learn', () => {
     await passTeaching()
     expect(speaker.played).toEqual([1, 2, 3, 4, 5, 1].map(order => `h1-000${order}.mp3`))
     expect([textById('card-hanzi'), textById('position'), storage.changes]).toEqual(['你好！', '1 / 5', []])
+  })
+
+  it('opens once, however often it is pressed before it appears', async () => {
+    await renderApp()
+    const action = screen.getByTestId('today-action')
+    await act(async () => [action, action].forEach(target => fireEvent.press(target)))
+    await tapButton('Close')
+    expect(screen.getByTestId('today-action')).toBeOnTheScreen()
   })
 
   it('brings a miss back three cards later, ungraded, until it is known', async () => {

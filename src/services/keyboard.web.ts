@@ -1,5 +1,10 @@
 export const hasKeyboard = (): boolean => matchMedia('(hover: hover)').matches
 
+const PRESSING_KEYS = [' ', 'Enter']
+
+const pressesButton = (key: string): boolean =>
+  PRESSING_KEYS.includes(key) && !!document.activeElement?.matches('button')
+
 // Space and Enter belong to a button that was reached with Tab, but not to one that was merely clicked last.
 let isTabbing = false
 window.addEventListener(
@@ -11,8 +16,13 @@ window.addEventListener(
 )
 window.addEventListener(
   'keydown',
-  ({ key }) => {
-    isTabbing ||= key === 'Tab'
+  event => {
+    isTabbing ||= event.key === 'Tab'
+    // A held key presses once. It would otherwise flip and grade card after card.
+    if (event.repeat && pressesButton(event.key)) {
+      event.preventDefault()
+      event.stopImmediatePropagation()
+    }
   },
   true,
 )
@@ -24,7 +34,7 @@ const nameOf = ({ key, code }: KeyboardEvent): string =>
 const isForThePage = ({ key, altKey, ctrlKey, metaKey, repeat }: KeyboardEvent): boolean =>
   !(altKey || ctrlKey || metaKey || repeat) &&
   !document.querySelector('[aria-modal=true]') &&
-  !(isTabbing && [' ', 'Enter'].includes(key) && document.activeElement?.matches('button'))
+  !(isTabbing && pressesButton(key))
 
 export const subscribeToKeys = (handler: (key: string) => boolean): (() => void) => {
   const listener = (event: KeyboardEvent): void => {

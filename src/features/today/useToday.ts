@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
+import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native'
 import { shallowEqual } from 'react-redux'
 
 import type { RootRoutes } from '../../@types/routes'
@@ -14,7 +14,8 @@ const DAILY_DECKS: string[] = ['Today', 'Learn', 'Weak'] satisfies (keyof RootRo
 /** Where the day stands, and the button for what comes next. Once the day is done, that is a few more new phrases. */
 export const useToday = (): { today: Today; action: ButtonProps | undefined } => {
   const navigation = useNavigation()
-  const go = DAILY_DECKS.includes(useRoute().name) ? StackActions.replace : StackActions.push
+  // Not a push, with which a second press on a slow phone would deal the same cards twice.
+  const go = DAILY_DECKS.includes(useRoute().name) ? StackActions.replace : CommonActions.navigate
   const today = useAppSelector(selectToday, shallowEqual)
   const { step, left, nextUnit, lessonSize } = today
 
