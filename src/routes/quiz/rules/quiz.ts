@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy'
+
 import type { Phrase } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
 import { QUESTION_TYPES, type QuestionType, type QuizAnswer, type QuizAttempt } from '../../../models/quiz'
@@ -21,12 +23,21 @@ const ask = (phrase: Phrase, type: QuestionType, course: Course, shuffle: Shuffl
   options: drawOptions(phrase, type, course, shuffle),
 })
 
+const openingsIn = ({ options }: Question): number => new Set(options.map(({ hanzi }) => hanzi.charAt(0))).size
+
 export const buildQuiz = ({ phrases, scope, course, muted, autoplay }: QuizPlan, shuffle: Shuffle): Quiz => {
-  const types = shuffle(QUESTION_TYPES).map(type => (type === 'audio' && muted && !autoplay ? 'meaning' : type))
-  const questions = shuffle(phrases)
-    .slice(0, QUESTION_COUNT[scope])
-    .map((phrase, index) => ask(phrase, types[index % types.length] ?? 'meaning', course, shuffle))
-  return { questions: shuffle(questions), answers: [], index: 0 }
+  const asked = shuffle(phrases).slice(0, QUESTION_COUNT[scope])
+  const turns = shuffle(QUESTION_TYPES).map(type => (type === 'audio' && muted && !autoplay ? 'meaning' : type))
+  const readTypes = asked.map((_, index) => turns[index % turns.length]).filter(type => type !== 'audio')
+  // Those are heard whose options open most alike, so that the first syllable seldom settles the answer.
+  const heard = sortBy(
+    asked.map(phrase => ask(phrase, 'audio', course, shuffle)),
+    openingsIn,
+  ).slice(0, asked.length - readTypes.length)
+  const read = asked
+    .filter(phrase => !heard.some(question => question.phrase === phrase))
+    .map((phrase, index) => ask(phrase, readTypes[index] ?? 'meaning', course, shuffle))
+  return { questions: shuffle([...heard, ...read]), answers: [], index: 0 }
 }
 
 /** The quiz's questions, with a meaning question in the place of each audio question that is still open. */
