@@ -43,12 +43,15 @@ describe('Find', () => {
     expect(found()[0]).toContain(phrase.english)
   })
 
-  it('finds a pattern, which opens its phrases', async () => {
+  it.each([
+    ['如果', '如果'],
+    ['雖然', '虽然'],
+  ])('finds a pattern by %s, which opens its phrases', async (typed, shown) => {
     await renderApp()
     await tapButton('Find')
-    await type('如果')
+    await type(typed)
     await tap(screen.getAllByTestId('pattern')[0])
     expect(found().length).toBeGreaterThanOrEqual(3)
-    expect(found().filter(text => !text.includes('如果'))).toEqual([])
+    expect(found().filter(text => !text.includes(shown))).toEqual([])
   })
 })

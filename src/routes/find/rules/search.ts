@@ -6,7 +6,7 @@ import type { Pattern, Phrase } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
 import { FIT, matchChinese, matchEnglish } from './matching'
 import { ENGLISH_WORD, type Query, bareWord } from './query'
-import { searchIndexOf } from './searchIndex'
+import { inAllForms, searchIndexOf } from './searchIndex'
 
 const MOST_PATTERNS = 2
 const RANKS_PER_FIT = 4
@@ -26,14 +26,21 @@ export const findPhrases = (course: Course, { signs, words }: Query, studied: Se
   return ranks.flat()
 }
 
-const patternWords = memoize(({ name }: Pattern): string[] => bareWord(name).match(ENGLISH_WORD) ?? [])
+const patternIndexOf = memoize(({ patternsById, dictionary }: Course) =>
+  [...patternsById.values()].map(pattern => ({
+    pattern,
+    forms: inAllForms(pattern.form, dictionary),
+    nameWords: new Set(bareWord(pattern.name).match(ENGLISH_WORD)),
+  })),
+)
 
 /** The first few patterns whose form has all the typed characters, or whose name has all the typed words. */
 export const findPatterns = (course: Course, { signs, words }: Query): Pattern[] =>
-  [...course.patternsById.values()]
-    .filter(pattern =>
+  patternIndexOf(course)
+    .filter(({ forms, nameWords }) =>
       words.length > 0
-        ? words.every(word => patternWords(pattern).includes(word))
-        : signs.length > 0 && signs.every(({ sign }) => pattern.form.includes(sign)),
+        ? words.every(word => nameWords.has(word))
+        : signs.length > 0 && signs.every(({ sign }) => forms.includes(sign)),
     )
     .slice(0, MOST_PATTERNS)
+    .map(({ pattern }) => pattern)

@@ -12,7 +12,7 @@ export type Cell = {
   /** The character, and each traditional form that the course gives it. */
   forms: string
   spellings: string[]
-  /** As written, as spoken and as in the dictionary. */
+  /** As written and as spoken, and the own tone of 一 and 不. */
   tones: number[]
   /** The 儿 of 哪儿, which starts no syllable and may be left out. */
   isErhua: boolean
@@ -28,7 +28,8 @@ export type Indexed = { phrase: Phrase; cells: Cell[]; forms: string; words: { t
 const ERHUA = ['r', 'er']
 const OWN_TONES: Record<string, number> = { 一: 1, 不: 4 }
 
-const formsIn = (dictionary: DictEntry[]): Map<string, string> => {
+/** For each character that has traditional forms: itself, and those. */
+const formsIn = memoize((dictionary: DictEntry[]): Map<string, string> => {
   const forms = new Map<string, string>()
   dictionary.forEach(({ simplified, traditional }) => {
     for (let at = 0; simplified !== traditional && at < simplified.length; at += 1) {
@@ -37,6 +38,11 @@ const formsIn = (dictionary: DictEntry[]): Map<string, string> => {
     }
   })
   return forms
+})
+
+export const inAllForms = (text: string, dictionary: DictEntry[]): string => {
+  const forms = formsIn(dictionary)
+  return text.replace(/./g, character => forms.get(character) ?? character)
 }
 
 // The u of ju, qu, xu and yu is an ü too.
@@ -82,7 +88,7 @@ export const searchIndexOf = memoize(({ phrasesById, dictionary }: Course): Inde
   return [...phrasesById.values()].map(phrase => ({
     phrase,
     cells: cellsOf(phrase, dictionary, forms),
-    forms: phrase.hanzi.replace(/./g, character => forms.get(character) ?? character),
+    forms: inAllForms(phrase.hanzi, dictionary),
     words: [...phrase.english.matchAll(ENGLISH_WORD)]
       .map(match => ({ text: bare(match[0]), span: [match.index, match.index + match[0].length] as Span }))
       .filter(word => word.text !== ''),
