@@ -8,7 +8,7 @@ import {
 import { Platform } from 'react-native'
 import { Dirs, FileSystem } from 'react-native-file-access'
 
-export type OpenedFile = { text: string } | 'cancelled' | 'tooLarge'
+type OpenedFile = { text: string } | 'cancelled' | 'tooLarge'
 
 const DISMISSED_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS]
 const PROBE_BYTES = 4096

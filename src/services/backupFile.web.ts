@@ -1,4 +1,4 @@
-export type OpenedFile = { text: string } | 'cancelled' | 'tooLarge'
+type OpenedFile = { text: string } | 'cancelled' | 'tooLarge'
 
 /** Safari reads the address only after the learner has agreed to the download. */
 export const DOWNLOAD_LIFETIME_MS = 60_000

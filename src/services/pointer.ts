@@ -2,7 +2,7 @@ import { AccessibilityInfo, type GestureResponderEvent, type NativeTouchEvent } 
 
 export type Pointer = { x: number; y: number; time: number }
 
-// VoiceOver presses a button with a touch of its own, which looks like a finger's.
+// A screen reader can press with a touch of its own, which looks like a finger's.
 let hasScreenReader = false
 
 const remember = (isOn: boolean): void => {

@@ -18,6 +18,8 @@ const SHARE_OF_HEIGHT = { below: 0.33, beside: 0.55 }
 
 /** The bar, the button, and two options of three lines each. */
 const LEFT_FOR_PAGE = 424
+/** The verdict and a line of the phrase, even in a split screen. */
+const LEAST_HEIGHT = 96
 
 const Sheet = styled(Panel)`
   padding: ${SPACE.xs}px ${SPACE.sm}px;
@@ -30,7 +32,7 @@ const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
   const { height } = useWindowDimensions()
   const maxHeight = useIsSideways()
     ? height * SHARE_OF_HEIGHT.beside
-    : Math.min(height * SHARE_OF_HEIGHT.below, height - LEFT_FOR_PAGE)
+    : Math.min(height * SHARE_OF_HEIGHT.below, Math.max(LEAST_HEIGHT, height - LEFT_FOR_PAGE))
   const isShort = useIsShortScreen()
   useAnnouncement(right ? labels.common.right : labels.common.wrong)
 

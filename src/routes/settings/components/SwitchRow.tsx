@@ -10,10 +10,10 @@ import { labels } from '../../../constants/wording'
 import { useAppDispatch, useAppSelector } from '../../../store/hooks'
 import { switchSet } from '../../../store/settings'
 
-type SwitchName = keyof typeof labels.settings.switches
+type ListedSwitch = keyof typeof labels.settings.switches
 
 /** The settings that have a row here. */
-export const SWITCHES = Object.keys(labels.settings.switches) as SwitchName[]
+export const SWITCHES = Object.keys(labels.settings.switches) as ListedSwitch[]
 
 // Drawn, so that the whole row is the one control: a Switch inside it would be a second, and too small a target.
 const Track = styled.View<{ $on: boolean }>`
@@ -31,7 +31,7 @@ const Knob = styled.View`
   background-color: ${color('card')};
 `
 
-const SwitchRow = ({ name }: { name: SwitchName }): ReactElement => {
+const SwitchRow = ({ name }: { name: ListedSwitch }): ReactElement => {
   const on = useAppSelector(state => state.settings[name])
   const dispatch = useAppDispatch()
   const wording = labels.settings.switches[name]
