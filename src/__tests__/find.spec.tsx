@@ -43,6 +43,17 @@ describe('Find', () => {
     expect(found()[0]).toContain(phrase.english)
   })
 
+  it('leads with two patterns, and offers the rest', async () => {
+    await renderApp()
+    await tapButton('Find')
+    await type('把')
+    expect(screen.getAllByTestId('pattern')).toHaveLength(2)
+    await tapButton('Show all 12 patterns')
+    expect(screen.getAllByTestId('pattern')).toHaveLength(12)
+    await type('比')
+    expect(screen.getAllByTestId('pattern')).toHaveLength(2)
+  })
+
   it.each([
     ['如果', '如果'],
     ['雖然', '虽然'],

@@ -7,9 +7,9 @@ import type { CourseScreenProps } from '../../@types/routes'
 import IconButton from '../../components/controls/IconButton'
 import Page, { PAGE_SCROLL } from '../../components/page/Page'
 import TopBar from '../../components/page/TopBar'
-import { Panel, Stack } from '../../components/page/layout'
-import { Body, Caption, SectionTitle, Strong } from '../../components/text/Latin'
-import { formatLabel, labels } from '../../constants/wording'
+import { Stack } from '../../components/page/layout'
+import { Body, SectionTitle } from '../../components/text/Latin'
+import { labels } from '../../constants/wording'
 import PatternRow from '../../features/phrase/PatternRow'
 import PhraseList, { SCREENFUL } from '../../features/phrase/PhraseList'
 import { useHasSettled } from '../../hooks/useHasSettled'
@@ -17,6 +17,7 @@ import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
 import { useAppSelector } from '../../store/hooks'
 import { selectStudiedPhrases } from '../../store/schedule'
 import { selectCourse } from '../../store/selectors'
+import ResultsHeading from './components/ResultsHeading'
 import SearchField from './components/SearchField'
 import { readQuery } from './rules/query'
 import { findPatterns, findPhrases } from './rules/search'
@@ -54,34 +55,6 @@ const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => 
     const query = readQuery(text)
     return text.trim() ? [findPhrases(course, query, studied), findPatterns(course, query)] : [[], []]
   }, [course, studied, text])
-  const results = (): ReactElement => {
-    const heading = (
-      <Stack>
-        {patterns.map(pattern => (
-          <PatternRow key={pattern.id} pattern={pattern} />
-        ))}
-        <View role='status'>
-          {phrases.length > 0 ? (
-            <Caption>{formatLabel(labels.common.phrases, { count: phrases.length })}</Caption>
-          ) : (
-            <Panel $centered $gap='xxs'>
-              <Strong>{labels.find.none}</Strong>
-              <Caption $centered>{labels.find.noneHint}</Caption>
-            </Panel>
-          )}
-        </View>
-      </Stack>
-    )
-    return (
-      <PhraseList
-        {...list}
-        rowTestID='found'
-        entries={hasPaused ? phrases : phrases.slice(0, SCREENFUL)}
-        scrollKey={text}
-        ListHeaderComponent={heading}
-      />
-    )
-  }
 
   return (
     <Page
@@ -94,7 +67,13 @@ const FindScreen = ({ navigation }: CourseScreenProps<'Find'>): ReactElement => 
       }
     >
       {text.trim() ? (
-        results()
+        <PhraseList
+          {...list}
+          rowTestID='found'
+          entries={hasPaused ? phrases : phrases.slice(0, SCREENFUL)}
+          scrollKey={text}
+          ListHeaderComponent={<ResultsHeading patterns={patterns} count={phrases.length} />}
+        />
       ) : (
         <FlatList
           {...PAGE_SCROLL}

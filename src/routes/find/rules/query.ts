@@ -6,7 +6,12 @@ export const LONGEST_QUERY = 100
 export type Sign = { sign: string; tone: number | undefined; endsSyllable: boolean }
 
 /** What was typed, read both ways. Either is empty where that reading is impossible. */
-export type Query = { signs: Sign[]; words: string[] }
+export type Query = {
+  signs: Sign[]
+  /** The signs again, cut at each gap after a character: 虽然…但是 has two runs. */
+  runs: Sign[][]
+  words: string[]
+}
 
 // The last is a breve, which many keyboards give for a third tone.
 const TONE_OF_MARK: Record<string, number> = { '\u0304': 1, '\u0301': 2, '\u030c': 3, '\u0300': 4, '\u0306': 3 }
@@ -39,13 +44,20 @@ const signsOf = (text: string): Sign[] => {
   return isChinese ? signs : []
 }
 
+const runsOf = (signs: Sign[]): Sign[][] => {
+  const end = signs.findIndex(({ sign, endsSyllable }) => endsSyllable && CHARACTER.test(sign)) + 1
+  return end > 0 && end < signs.length ? [signs.slice(0, end), ...runsOf(signs.slice(end))] : [signs]
+}
+
 export const readQuery = (typed: string): Query => {
   // Also makes full-width letters, digits and spaces plain.
   const text = typed.slice(0, LONGEST_QUERY).normalize('NFKD').toLowerCase().trim()
   const hasCharacters = CHARACTER.test(text)
   const hasOtherScript = /[\u0370-\u1fff\u3040-\u30ff\u{20000}-\u{3ffff}]/u.test(text)
+  const signs = hasOtherScript ? [] : signsOf(text)
   return {
-    signs: hasOtherScript ? [] : signsOf(text),
+    signs,
+    runs: runsOf(signs),
     words: hasCharacters || hasOtherScript ? [] : (bareWord(text).match(ENGLISH_WORD) ?? []),
   }
 }

@@ -4,18 +4,18 @@ import range from 'lodash/range'
 import type { ListedPhrase } from '../../../features/phrase/PhraseList'
 import type { Pattern, Phrase } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
-import { FIT, matchChinese, matchEnglish } from './matching'
+import { FIT, matchApart, matchChinese, matchEnglish } from './matching'
 import { ENGLISH_WORD, type Query, bareWord } from './query'
 import { inAllForms, searchIndexOf } from './searchIndex'
 
-const MOST_PATTERNS = 2
 const RANKS_PER_FIT = 4
 
 /** Whole words before parts of words, then studied phrases, then any that was typed in full, then the course's order. */
-export const findPhrases = (course: Course, { signs, words }: Query, studied: Set<Phrase>): ListedPhrase[] => {
+export const findPhrases = (course: Course, { signs, runs, words }: Query, studied: Set<Phrase>): ListedPhrase[] => {
   const ranks = range((FIT.loose + 1) * RANKS_PER_FIT).map((): ListedPhrase[] => [])
   searchIndexOf(course).forEach(indexed => {
-    const [chinese, english] = [matchChinese(indexed, signs), matchEnglish(indexed, words)]
+    const chinese = matchChinese(indexed, signs) ?? matchApart(indexed, runs)
+    const english = matchEnglish(indexed, words)
     const match = chinese && (!english || chinese.fit <= english.fit) ? chinese : english
     if (match) {
       const { phrase } = indexed
@@ -34,7 +34,7 @@ const patternIndexOf = memoize(({ patternsById, dictionary }: Course) =>
   })),
 )
 
-/** The first few patterns whose form has all the typed characters, or whose name has all the typed words. */
+/** The patterns whose form has all the typed characters, or whose name has all the typed words. */
 export const findPatterns = (course: Course, { signs, words }: Query): Pattern[] =>
   patternIndexOf(course)
     .filter(({ forms, nameWords }) =>
@@ -42,5 +42,4 @@ export const findPatterns = (course: Course, { signs, words }: Query): Pattern[]
         ? words.every(word => nameWords.has(word))
         : signs.length > 0 && signs.every(({ sign }) => forms.includes(sign)),
     )
-    .slice(0, MOST_PATTERNS)
     .map(({ pattern }) => pattern)
