@@ -11,13 +11,14 @@ import { useIsSideways } from '../../hooks/useIsSideways'
 import type { Phrase } from '../../models/course'
 import PhraseLines from '../phrase/PhraseLines'
 import PlayButton from '../phrase/PlayButton'
+import OtherLines, { type PhraseLine } from './OtherLines'
 import Verdict from './Verdict'
 import { useIsShortScreen } from './useIsShortScreen'
 
-const SHARE_OF_HEIGHT = { below: 0.33, beside: 0.55 }
+const SHARE_OF_HEIGHT = { below: 0.34, beside: 0.55 }
 
 /** The bar, the button, and two options of three lines each. */
-const LEFT_FOR_PAGE = 424
+const LEFT_FOR_PAGE = 384
 /** The verdict and a line of the phrase, even in a split screen. */
 const LEAST_HEIGHT = 96
 
@@ -25,10 +26,10 @@ const Sheet = styled(Panel)`
   padding: ${SPACE.xs}px ${SPACE.sm}px;
 `
 
-type FeedbackProps = { right: boolean; phrase: Phrase; onPlay: () => void }
+type FeedbackProps = { right: boolean; phrase: Phrase; shown: PhraseLine[]; onPlay: () => void }
 
 /** What the coloured sheet shows once a question or a puzzle is graded. */
-const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
+const Feedback = ({ right, phrase, shown, onPlay }: FeedbackProps): ReactElement => {
   const { height } = useWindowDimensions()
   const maxHeight = useIsSideways()
     ? height * SHARE_OF_HEIGHT.beside
@@ -46,8 +47,8 @@ const Feedback = ({ right, phrase, onPlay }: FeedbackProps): ReactElement => {
             </Stretch>
             <PlayButton small onPress={onPlay} />
           </Row>
-          <Sheet $gap='none'>
-            <PhraseLines small={isShort} phrase={phrase} />
+          <Sheet testID='feedback' $gap='none'>
+            {isShort ? <OtherLines phrase={phrase} shown={shown} /> : <PhraseLines phrase={phrase} />}
           </Sheet>
         </Stack>
       </ScrollView>

@@ -51,6 +51,7 @@ const PuzzlePage = ({ round, puzzle, act, onNext, onClose }: PuzzlePageProps): R
         />
       }
       phrase={phrase}
+      shown={['hanzi', 'english']}
       right={verdict}
       action={
         isChecked

@@ -1,19 +1,25 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import TextLink from '../../../components/controls/TextLink'
 import { Stack } from '../../../components/page/layout'
-import { heroSize } from '../../../components/text/Hanzi'
-import { Lead } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
 import ExercisePage from '../../../features/exercise/ExercisePage'
-import TaskPanel from '../../../features/exercise/TaskPanel'
+import type { PhraseLine } from '../../../features/exercise/OtherLines'
 import { useIsShortScreen } from '../../../features/exercise/useIsShortScreen'
-import PhraseText from '../../../features/phrase/PhraseText'
-import PlayButton from '../../../features/phrase/PlayButton'
 import { usePhraseSound } from '../../../features/phrase/usePhraseSound'
-import { type QuizAnswer, isRight } from '../../../models/quiz'
+import { useIsSideways } from '../../../hooks/useIsSideways'
+import { type QuestionType, type QuizAnswer, isRight } from '../../../models/quiz'
 import type { Question } from '../rules/quiz'
 import Option, { type Mark } from './Option'
+import Prompt from './Prompt'
+
+/** What the prompt and the right option say between them. */
+const SHOWN: Record<QuestionType, PhraseLine[]> = {
+  meaning: ['hanzi', 'english'],
+  audio: ['hanzi'],
+  pinyin: ['english', 'pinyin'],
+}
+
+const SPLIT = { page: { flexDirection: 'row' }, prompt: { flex: 2 }, options: { flex: 3 } } as const
 
 type QuestionPageProps = {
   header: ReactNode
@@ -36,6 +42,8 @@ const QuestionPage = ({
   const isHeard = type === 'audio'
   const { play } = usePhraseSound(phrase, { mayAutoplay: isHeard, turn: type, onFailure: onCannotListen })
   const isShort = useIsShortScreen()
+  // Once the question is answered, the sheet is the second column.
+  const isSplit = useIsSideways() && !answer
   const markOf = (index: number): Mark | undefined => {
     if (index === answer?.correctIndex) {
       return 'right'
@@ -47,40 +55,32 @@ const QuestionPage = ({
     <ExercisePage
       header={header}
       phrase={phrase}
+      shown={SHOWN[type]}
       right={answer && isRight(answer)}
-      action={{ label: labels.common.next, disabled: !answer, onPress: onNext }}
+      action={answer && { label: labels.common.next, onPress: onNext }}
       onPlay={play}
     >
-      <TaskPanel task={labels.quiz.tasks[type]}>
-        {isHeard && (
-          <Stack $centered $gap='none'>
-            <PlayButton onPress={play} />
-            {!answer && <TextLink label={labels.quiz.cannotListen} onPress={onCannotListen} />}
-          </Stack>
-        )}
-        {type === 'meaning' && (
-          <PhraseText centered testID='prompt' phrase={phrase} size={isShort ? 'tile' : heroSize(phrase.hanzi)} />
-        )}
-        {type === 'pinyin' && (
-          <Lead testID='prompt' $centered>
-            {phrase.english}
-          </Lead>
-        )}
-      </TaskPanel>
-      {/* On a short screen the sheet leaves room for the marked options only. */}
-      {options.map(
-        (option, index) =>
-          !(answer && isShort && !markOf(index)) && (
-            <Option
-              key={option.id}
-              phrase={option}
-              type={type}
-              mark={markOf(index)}
-              disabled={answer !== undefined}
-              onPress={() => onChoose(index)}
-            />
-          ),
-      )}
+      <Stack style={isSplit && SPLIT.page}>
+        <Stack style={isSplit && SPLIT.prompt}>
+          <Prompt question={question} onPlay={play} onCannotListen={answer ? undefined : onCannotListen} />
+        </Stack>
+        <Stack $gap={isShort ? 'xxs' : 'xs'} style={isSplit && SPLIT.options}>
+          {/* On a short screen the sheet leaves room for the marked options only. */}
+          {options.map(
+            (option, index) =>
+              !(answer && isShort && !markOf(index)) && (
+                <Option
+                  key={option.id}
+                  phrase={option}
+                  type={type}
+                  mark={markOf(index)}
+                  disabled={answer !== undefined}
+                  onPress={() => onChoose(index)}
+                />
+              ),
+          )}
+        </Stack>
+      </Stack>
     </ExercisePage>
   )
 }
