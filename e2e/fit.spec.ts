@@ -61,13 +61,16 @@ const expectAllInView = async (page: Page, selector: string) => {
 }
 
 ;[SMALL, { width: 360, height: 640 }, { width: 390, height: 844 }, { width: 844, height: 390 }].forEach(viewport => {
-  test(`HSK 6 shows its marked options and its tiles at ${viewport.width} × ${viewport.height}`, async ({ page }) => {
+  test(`HSK 6 shows four options, the marked ones, the sheet and its tiles at ${viewport.width} × ${viewport.height}`, async ({
+    page,
+  }) => {
     await page.setViewportSize(viewport)
     await open(page, 'quiz/6/12')
     for (let question = 0; question < 6; question += 1) {
+      await expect(page.getByTestId('option').nth(3)).toBeInViewport({ ratio: 0.1 })
       await press(page.getByTestId('option').last())
       await expect(page.getByRole('button', { name: /correct answer$/ })).toBeVisible()
-      await expectAllInView(page, '[data-testid=option][aria-label]')
+      await expectAllInView(page, '[data-testid=option][aria-label], [data-testid=feedback] > *')
       await press(button(page, 'Next'))
     }
     await open(page, 'fill-in/6/12')
@@ -89,6 +92,24 @@ test("a card's pattern note and, in large text, its gloss come into view as they
   await press(button(page, 'Show answer'))
   await press(page.getByTestId('card').getByRole('button').first())
   await expect(page.getByTestId('gloss')).toBeInViewport({ ratio: 0.95 })
+})
+
+test('Level opens with a late next unit in view', async ({ page }) => {
+  const studied = phrases.filter(({ level, unit }) => level === 4 && unit < 10)
+  await seedBrowser(page, { records: studied.map(({ id }) => recordOf(id, 2, Date.now())) })
+  await open(page)
+  await press(page.getByTestId('level-4'))
+  await expect(button(page, /Unit 10.*Next up/)).toBeInViewport({ ratio: 0.95 })
+})
+
+test("new words' glosses line up after words of any length", async ({ page }) => {
+  const { id } = phrases.find(({ hanzi }) => hanzi.includes('水电费怎么算')) as Phrase
+  await seedBrowser(page, { records: [recordOf(id, 2, Date.now() - 1000)] })
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  await open(page, 'review')
+  await press(button(page, 'Show answer'))
+  const leftOf = async (gloss: string) => (await page.getByTestId('new-words').getByText(gloss).boundingBox())?.x
+  expect(await leftOf('water and electricity')).toBe(await leftOf('to rent out'))
 })
 
 test("Today's button is in view on a small phone, and the grade buttons keep to two lines on its side", async ({

@@ -9,7 +9,7 @@ import NotFound from '../../features/course/NotFound'
 import { findLevel } from '../../models/courseIndex'
 import { useAppSelector } from '../../store/hooks'
 import { selectNextUnitIn } from '../../store/today'
-import UnitRow from './components/UnitRow'
+import UnitList from './components/UnitList'
 
 const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level'>): ReactElement => {
   const found = useAppSelector(state => findLevel(state.course, params.level))
@@ -20,6 +20,7 @@ const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level
   const { level, units, phrases } = found
   return (
     <Page
+      ownScroll
       header={
         <Header
           title={formatLabel(labels.common.level, { level })}
@@ -36,14 +37,7 @@ const LevelScreen = ({ navigation, route: { params } }: CourseScreenProps<'Level
         />
       }
     >
-      {units.map(unit => (
-        <UnitRow
-          key={unit.unit}
-          unit={unit}
-          isNext={unit === next}
-          onPress={() => navigation.navigate('Unit', { level, unit: unit.unit })}
-        />
-      ))}
+      <UnitList units={units} next={next} onOpen={({ unit }) => navigation.navigate('Unit', { level, unit })} />
     </Page>
   )
 }
