@@ -36,17 +36,20 @@ describe('the fill-in game', () => {
     expect(button('Check')).toBeDisabled()
   })
 
-  it('moves the boxes, and saves the round with its score', async () => {
+  it('moves the boxes, saves the round with its score, and lists its misses', async () => {
     const app = await renderApp()
     await openActivity('Fill-in Game')
+    const asked: string[] = []
     for (let puzzle = 0; puzzle < 10; puzzle += 1) {
       const right = puzzle < 8
-      const { id } = await solvePuzzle(right)
+      const { id, english } = await solvePuzzle(right)
+      asked.push(english)
       expect(screen.getByText(right ? 'Correct' : 'Not quite')).toBeOnTheScreen()
       expect(app.record(id)).toMatchObject({ box: 1, seenCount: 1, wrongCount: right ? 0 : 1 })
       await tapButton('Next')
     }
     expect(screen.getByText('8 of 10 correct')).toBeOnTheScreen()
+    expect(asked.filter(english => screen.queryByText(english))).toEqual(asked.slice(8))
     expect(speaker.played).toHaveLength(8)
     expect((await restartApp(app)).store.getState().rounds).toMatchObject([
       { level: 1, unit: 1, correct: 8, total: 10 },
@@ -113,6 +116,7 @@ describe('a quiz', () => {
     await openActivity('Quiz')
     const missed = (await takeQuiz(8)).slice(8)
     await tapButton('Review mistakes')
+    expect(screen.getByText('These are graded again.')).toBeOnTheScreen()
     expect(button('Practise without grading')).toBeOnTheScreen()
     expect([await grade(true), await grade(true)]).toEqual(missed)
     await tapButton('Done')

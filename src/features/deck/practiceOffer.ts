@@ -3,13 +3,15 @@ import type { DeckNoteProps } from './DeckNote'
 import { type Study, startStudy } from './rules/study'
 import type { ActOnStudy } from './useStudy'
 
-/** For a graded deck whose phrases were all answered today: its first card says so, and offers practice instead. */
-export const practiceOffer = ({ deck }: Study, act: ActOnStudy): DeckNoteProps | undefined => {
+/** For a graded deck whose phrases were all answered today: its first card offers practice instead, and `text` says why. */
+export const practiceOffer = (
+  { deck }: Study,
+  act: ActOnStudy,
+  text = labels.deck.allAnswered,
+): DeckNoteProps | undefined => {
   const cards = deck.queue.map(step => step.card)
   const onAccept = (): void => {
     act({ type: 'deal', study: startStudy('practice', cards) })
   }
-  return deck.kind === 'graded' && deck.turns.length === 0
-    ? { text: labels.deck.allAnswered, offer: labels.deck.practise, onAccept }
-    : undefined
+  return deck.kind === 'graded' && deck.turns.length === 0 ? { text, offer: labels.deck.practise, onAccept } : undefined
 }

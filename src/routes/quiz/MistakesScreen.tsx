@@ -31,7 +31,7 @@ const MistakesScreen = ({ navigation, route: { params } }: RootScreenProps<'Mist
   )
   return (
     <StackedDeck
-      note={wereAnsweredToday ? practiceOffer(study, act) : undefined}
+      note={wereAnsweredToday ? practiceOffer(study, act, labels.quiz.mistakesGraded) : undefined}
       leadsBack
       title={labels.quiz.mistakes}
       study={study}

@@ -4,16 +4,23 @@ import Button from '../../../components/controls/Button'
 import ButtonRow from '../../../components/controls/ButtonRow'
 import Header from '../../../components/page/Header'
 import Page from '../../../components/page/Page'
+import { SectionTitle } from '../../../components/text/Latin'
 import { labels } from '../../../constants/wording'
 import { placeName } from '../../../features/course/names'
+import { useCourseNavigation } from '../../../features/course/useCourseNavigation'
 import ScorePanel from '../../../features/exercise/ScorePanel'
+import PhraseRow from '../../../features/phrase/PhraseRow'
+import { useSpeaker } from '../../../features/phrase/useSpeaker'
 import { useMainKey } from '../../../hooks/useKeys'
 import type { UnitRef } from '../../../models/course'
-import type { Score } from '../../../models/quiz'
+import { type Round, missedIn, scoreOf } from '../rules/round'
 
-type RoundScoreProps = { unit: UnitRef; score: Score; onPlayAgain: () => void; onDone: () => void }
+type RoundScoreProps = { unit: UnitRef; round: Round; onPlayAgain: () => void; onDone: () => void }
 
-const RoundScore = ({ unit, score, onPlayAgain, onDone }: RoundScoreProps): ReactElement => {
+const RoundScore = ({ unit, round, onPlayAgain, onDone }: RoundScoreProps): ReactElement => {
+  const { openPhrase } = useCourseNavigation()
+  const { say } = useSpeaker()
+  const missed = missedIn(round)
   useMainKey(onDone)
   return (
     <Page
@@ -25,7 +32,11 @@ const RoundScore = ({ unit, score, onPlayAgain, onDone }: RoundScoreProps): Reac
         </ButtonRow>
       }
     >
-      <ScorePanel grows score={score} />
+      <ScorePanel grows={missed.length === 0} score={scoreOf(round)} />
+      {missed.length > 0 && <SectionTitle>{labels.summary.missed}</SectionTitle>}
+      {missed.map(phrase => (
+        <PhraseRow key={phrase.id} phrase={phrase} onOpen={openPhrase} onPlay={say} />
+      ))}
     </Page>
   )
 }

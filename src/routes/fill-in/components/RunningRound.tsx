@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 
 import type { CourseUnit } from '../../../models/courseIndex'
 import { useRound } from '../hooks/useRound'
-import { scoreOf } from '../rules/round'
 import PuzzlePage from './PuzzlePage'
 import RoundScore from './RoundScore'
 
@@ -13,7 +12,7 @@ const RunningRound = ({ unit, onPlayAgain }: { unit: CourseUnit; onPlayAgain: ()
   return round.puzzle ? (
     <PuzzlePage round={round} puzzle={round.puzzle} act={act} onNext={next} onClose={navigation.goBack} />
   ) : (
-    <RoundScore unit={unit} score={scoreOf(round)} onPlayAgain={onPlayAgain} onDone={navigation.goBack} />
+    <RoundScore unit={unit} round={round} onPlayAgain={onPlayAgain} onDone={navigation.goBack} />
   )
 }
 

@@ -53,6 +53,9 @@ export const scoreOf = ({ verdicts }: Round): Score => ({
   total: verdicts.length,
 })
 
+export const missedIn = ({ phrases, verdicts }: Round): Phrase[] =>
+  phrases.filter((_, index) => verdicts[index] === false)
+
 export const placedIn = ({ puzzle, slots }: Round, slot: number): string | undefined => puzzle?.tiles[slots[slot] ?? -1]
 
 /** By character, so that two of the same tile are interchangeable. */
