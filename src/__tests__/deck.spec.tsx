@@ -223,11 +223,12 @@ describe('the deck', () => {
     expect(record('h1-0150')?.box).toBe(1)
   })
 
-  it('carries on from the summary of an early close', async () => {
+  it('carries on from the summary of an early close, where Done comes last', async () => {
     await renderApp()
     await openActivity('Flashcards')
     await grade(true)
     await tapButton('Close')
+    expect(screen.getAllByRole('button').slice(-2).map(textOf)).toEqual(['Carry on19 left', 'Done'])
     await tapButton(/Carry on/)
     expect([phraseOnCard().id, textById('position')]).toEqual(['h1-0002', '2 / 20'])
   })

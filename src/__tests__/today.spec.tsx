@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { TONE_EXAMPLES } from '../routes/tones/examples'
 import { course, phrases } from '../testing/course'
 import { speaker } from '../testing/fakeSound'
-import { DAY, recordOf, veteran } from '../testing/learners'
+import { DAY, daysOf, recordOf, veteran } from '../testing/learners'
 import { flip, grade, phraseOnCard, takeQuiz } from '../testing/play'
 import {
   NOW,
@@ -16,6 +16,7 @@ import {
   tapButton,
   tapId,
   textById,
+  textOf,
 } from '../testing/renderApp'
 
 const passTeaching = async () => {
@@ -68,6 +69,18 @@ describe('Learn', () => {
     await tapButton('Undo')
     expect(store.getState().progress).toBe(progress)
     expect(store.getState().days).toBe(days)
+  })
+
+  it('says that a miss took another try only once it has had one', async () => {
+    await renderApp()
+    await tapId('today-action')
+    await passTeaching()
+    await grade(false)
+    await tapButton('Close')
+    expect(screen.getByText('To look at again')).toBeOnTheScreen()
+    await tapButton(/Carry on/)
+    await gradeAll(5)
+    expect(screen.getByText('These took another try')).toBeOnTheScreen()
   })
 
   it('offers a new learner the tones, which About keeps', async () => {
@@ -141,6 +154,11 @@ describe('a day', () => {
     expect(screen.getByText('204 of 240')).toBeOnTheScreen()
     await tapButton(/Weak phrases/)
     expect(textById('position')).toBe('1 / 20')
+  })
+
+  it('keeps a level’s name on one line in the pace', async () => {
+    await renderApp({ learner: { records: [recordOf('h1-0001', 2, NOW + DAY)], days: daysOf(7, NOW) } })
+    expect(textOf(screen.getByText(/On pace/))).toContain('HSK\u00a01')
   })
 
   it('says when the course is finished', async () => {

@@ -52,20 +52,23 @@ const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): Rea
   }
   const done = { label: labels.common.done, onPress: onDone }
   const onward = carryOn || (!leadsBack && !isDayDone && (nextStep ?? action))
-  const steps: (ButtonProps | false | undefined)[] = [lookAgain, ...(leadsBack ? [done, onward] : [onward, done])]
-  const [main = done, ...others] = steps.filter(step => !!step)
+  // Done is last in every deck, even where it is the main step.
+  const steps: (ButtonProps | false | undefined)[] = [lookAgain, onward, done]
+  const [first = done, ...others] = steps.filter(step => !!step)
+  const main = leadsBack && !lookAgain ? done : first
   useMainKey(main.onPress)
 
-  const button = (step: ButtonProps, look: 'primary' | 'outline'): ReactElement => (
+  const button = (step: ButtonProps): ReactElement => (
     <Button
       key={step.label}
-      look={look}
+      look={step === main ? 'primary' : 'outline'}
       label={step.label}
-      detail={look === 'primary' ? step.detail : undefined}
+      detail={step === main || step === carryOn ? step.detail : undefined}
       onPress={step.onPress}
     />
   )
   const missedTitle = secondLook && remaining === 0 ? labels.summary.lookedAgain : labels.summary.missed
+  const wereRetried = deck.kind !== 'graded' && !deck.queue.some(step => step.role === 'repeat')
   const left = leadsBack || today.left === 0 ? undefined : formatLabel(labels.today.review.lead, { count: today.left })
   return (
     <Page
@@ -80,16 +83,14 @@ const Summary = ({ study, act, onDone, leadsBack, nextStep }: SummaryProps): Rea
       }
       footer={
         <>
-          {button(main, 'primary')}
-          {others.length > 0 && <ButtonRow>{others.map(step => button(step, 'outline'))}</ButtonRow>}
+          {button(first)}
+          {others.length > 0 && <ButtonRow>{others.map(button)}</ButtonRow>}
         </>
       }
     >
       {isDayDone && <DayDone celebrates />}
       <Tally deck={deck} cheers={!isDayDone} remark={nextStep?.remark ?? left} />
-      {missed.length > 0 && (
-        <SectionTitle>{deck.kind === 'graded' ? missedTitle : labels.summary.retried}</SectionTitle>
-      )}
+      {missed.length > 0 && <SectionTitle>{wereRetried ? labels.summary.retried : missedTitle}</SectionTitle>}
       {missed.map(({ phrase }) => (
         <PhraseRow key={phrase.id} phrase={phrase} onOpen={openPhrase} onPlay={say} />
       ))}

@@ -49,7 +49,9 @@ const DayDone = ({ celebrates, testID }: { celebrates?: boolean; testID?: string
     <Green testID={testID} $gap='xxs'>
       {celebrates ? <Entrance pops>{seal}</Entrance> : seal}
       {celebrates && <Cheer wentWell />}
-      <Heading $centered>{wording.lead}</Heading>
+      <Heading $centered style={celebrates && { marginTop: SPACE.sm }}>
+        {wording.lead}
+      </Heading>
       {work !== '' && <Body $centered>{work}</Body>}
       <Body $centered>{formatLabel(wording.tomorrow, { count: tomorrow })}</Body>
       <PaceLine />
