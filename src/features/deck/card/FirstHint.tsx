@@ -10,9 +10,12 @@ import { selectIsNewToCards } from '../../../store/today'
 
 const CARDS_WITH_HINT = 3
 
+export const useHasFirstHint = (): boolean =>
+  useAppSelector(state => selectIsNewToCards(state) || selectStudiedCount(state) < CARDS_WITH_HINT)
+
 /** Says how a deck works, until the learner has answered a few cards. */
 const FirstHint = ({ isTaught }: { isTaught?: boolean }): ReactElement | false =>
-  useAppSelector(state => selectIsNewToCards(state) || selectStudiedCount(state) < CARDS_WITH_HINT) && (
+  useHasFirstHint() && (
     <Note>
       <Caption $color='text'>{isTaught ? labels.deck.teachHint : labels.deck.hint}</Caption>
       {hasKeyboard() && !isTaught && <Caption>{labels.deck.keys}</Caption>}

@@ -16,6 +16,8 @@ import {
 // eslint-disable-next-line no-magic-numbers
 const SIZES = [56, 48, 40, 36, 32, 28, 26, 24, 22]
 const SMALLEST_HERO = 28
+/** A taught card's notes are its lesson, so on any screen it gives up as many as these sizes for them. */
+const TAUGHT_STEPS = 3
 const LOW_HEIGHT = 240
 const ROOMY = { width: 360, height: 520 }
 /** Source Sans 3's usual letter, in ems, with an allowance for ragged line ends. */
@@ -24,7 +26,16 @@ const ENGLISH_EMS = 0.5
 const SHARE_ABOVE = 0.36
 /** From this text size on, the English is too tall to stand between a word and its gloss. */
 const LARGE_TEXT = 1.3
-const HEIGHTS = { tag: 24, gloss: 72, hint: 28, newWords: 32, newWord: 26, pattern: 68 }
+const HEIGHTS = {
+  tag: 24,
+  gloss: 72,
+  hint: 28,
+  newWords: 32,
+  newWord: 26,
+  pattern: 68,
+  openPattern: 164,
+  firstHint: 72,
+}
 
 export type FaceLayout = { sizes: RubySizes; lines: MeasuredWord[][]; top: number }
 
@@ -37,6 +48,16 @@ export type CardLayout = {
   isCrowded: boolean
   isGlossFirst: boolean
 }
+
+/** A taught card shows more: its patterns' notes are open, and a new learner has a hint below them. */
+type Teaching = { isTaught?: boolean; hasHint?: boolean }
+
+const notesHeight = ({ newWords, patterns = [] }: Phrase, { isTaught, hasHint }: Teaching): number =>
+  HEIGHTS.hint +
+  HEIGHTS.newWords +
+  newWords.length * HEIGHTS.newWord +
+  patterns.length * (isTaught ? HEIGHTS.openPattern : HEIGHTS.pattern) +
+  (isTaught && hasHint ? HEIGHTS.firstHint : 0)
 
 export const isCompact = (room: Room): boolean => room.width < ROOMY.width || room.height < ROOMY.height
 
@@ -51,7 +72,13 @@ export const cardPadding = (room: Room): number => {
  * Finds the largest characters at which the back shows its words, its English and a gloss. The front takes the same
  * size, lines and place, so that nothing moves on the flip, unless that would make it small.
  */
-export const layOutCard = (phrase: Phrase, room: Room, textScale: number, hasControls: boolean): CardLayout => {
+export const layOutCard = (
+  phrase: Phrase,
+  room: Room,
+  textScale: number,
+  hasControls: boolean,
+  teaching: Teaching = {},
+): CardLayout => {
   // Around the card and inside it, with its border.
   const inset = 4 * cardPadding(room) + 2
   const [width, height] = [room.width - inset, room.height - inset]
@@ -83,14 +110,18 @@ export const layOutCard = (phrase: Phrase, room: Room, textScale: number, hasCon
   const largestWithin = (limit: number, least = 0, split = breakLines): number | undefined =>
     sizes.find(size => size >= least && heightOf(withPinyin(size, 1, split)) <= limit)
 
-  const { newWords, patterns = [] } = phrase
-  const notes = HEIGHTS.hint + HEIGHTS.newWords + newWords.length * HEIGHTS.newWord + patterns.length * HEIGHTS.pattern
+  const notes = notesHeight(phrase, teaching)
   const roomyLimit = height - HEIGHTS.tag - controls - englishAt(TEXT_SIZES.lead)
   const tightLimit = height - englishAt(TEXT_SIZES.body) - HEIGHTS.gloss
+  const { isTaught } = teaching
+  const leastHero = Math.max(SMALLEST_HERO, isTaught ? (sizes[TAUGHT_STEPS] ?? 0) : 0)
+  const overScrollingNotes = (): number | undefined => {
+    const largest = largestWithin(tightLimit - HEIGHTS.tag, SMALLEST_HERO)
+    return largest && isTaught ? Math.min(largest, leastHero) : largest
+  }
   // A large screen gives up some size to show the notes too. A small one lets them scroll.
   const size =
-    (isCompact(room) ? undefined : largestWithin(roomyLimit - notes, SMALLEST_HERO)) ??
-    largestWithin(tightLimit - HEIGHTS.tag, SMALLEST_HERO)
+    (isCompact(room) && !isTaught ? undefined : largestWithin(roomyLimit - notes, leastHero)) ?? overScrollingNotes()
   const shared = size === undefined ? undefined : withPinyin(size, textScale)
   if (shared && (!isGlossFirst || heightOf(shared) <= roomyLimit)) {
     const isTight = heightOf(withPinyin(shared.sizes.hanzi)) > roomyLimit - HEIGHTS.gloss
