@@ -8,6 +8,8 @@ const BALANCE_STEP = 8
 const LEANING = new Set('的地得了着过吗呢吧啊个到里')
 /** A number or a pointer, which its measure word follows. */
 const COUNTS = /^[一二两三四五六七八九十百千万几半这那哪每]+$/
+/** Left at the end of a line, it would be cut off from what it denies. */
+const NEGATION = '没'
 
 export const endsClause = ({ hanzi, segment }: WrittenWord): boolean => hanzi.length > segment.length
 
@@ -25,7 +27,8 @@ const splitBefore = <Word>(words: Word[], startsGroup: (word: Word, previous: Wo
 const unbreakable = <Word extends WrittenWord>(words: Word[]): Word[][] =>
   splitBefore(
     words,
-    ({ segment }, previous) => !LEANING.has(segment) && !(segment.length === 1 && COUNTS.test(previous.hanzi)),
+    ({ segment }, previous) =>
+      !LEANING.has(segment) && previous.hanzi !== NEGATION && !(segment.length === 1 && COUNTS.test(previous.hanzi)),
   )
 
 const clausesOf = <Word extends WrittenWord>(words: Word[]): Word[][] =>
