@@ -94,6 +94,15 @@ test("a card's pattern note and, in large text, its gloss come into view as they
   await expect(page.getByTestId('gloss')).toBeInViewport({ ratio: 0.95 })
 })
 
+test("a taught card shows a new learner's hint, and its open pattern note", async ({ page }) => {
+  await open(page, 'learn/4/1')
+  await expect(page.getByText(/^Listen, read it aloud/)).toBeInViewport({ ratio: 0.95 })
+  const earlier = phrases.filter(({ level, order }) => level === 4 && order < 123)
+  await seedBrowser(page, { records: earlier.map(({ id }) => recordOf(id, 2, Date.now())) })
+  await open(page, 'learn/4/7')
+  await expect(page.getByTestId('pattern')).toBeInViewport({ ratio: 0.9 })
+})
+
 test('Level opens with a late next unit in view', async ({ page }) => {
   const studied = phrases.filter(({ level, unit }) => level === 4 && unit < 10)
   await seedBrowser(page, { records: studied.map(({ id }) => recordOf(id, 2, Date.now())) })

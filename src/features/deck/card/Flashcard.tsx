@@ -19,6 +19,7 @@ import CardBack from './CardBack'
 import CardControls from './CardControls'
 import CardFront from './CardFront'
 import CardTag from './CardTag'
+import { useHasFirstHint } from './FirstHint'
 import Swipe from './Swipe'
 import { useSoundOfCard } from './soundOfCard'
 import { SwingingView } from './swing'
@@ -57,10 +58,10 @@ const Flashcard = ({ act, reserved }: FlashcardProps): ReactElement => {
   const { phrase } = step.card
   const [page, isSideways] = [usePageRoom(), useIsSideways()]
   const room = { width: page.width, height: page.height - (isSideways ? 0 : reserved) }
-  const layout = layOutCard(phrase, room, useTextScale(), !isSideways)
+  const { hasFailed, isTaught } = useSoundOfCard()
+  const layout = layOutCard(phrase, room, useTextScale(), !isSideways, { isTaught, hasHint: useHasFirstHint() })
   const padding = cardPadding(room)
 
-  const { hasFailed, isTaught } = useSoundOfCard()
   const isMuted = useIsMuted()
   const listenFirst = useAppSelector(state => state.settings.listenFirst)
   const [opened, setOpened] = useState<{ step: Step; word: number }>()
