@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize'
+
 export const NEUTRAL = 5
 
 export type Tone = 1 | 2 | 3 | 4 | typeof NEUTRAL
@@ -25,13 +27,13 @@ const SYLLABLE = new RegExp(
   'gi',
 )
 
-const readSyllable = (text: string): Syllable => {
+const readSyllable = memoize((text: string): Syllable => {
   const signs = [...text.toLowerCase().replace(/['-]/, '')]
   const letters = signs.map(sign => UNMARKED.get(sign)?.vowel ?? sign).join('')
   const tone = signs.map(sign => UNMARKED.get(sign)?.tone).find(Boolean) ?? NEUTRAL
   const erhua = letters.endsWith('r') && letters !== 'er'
   return { text, sound: erhua ? letters.slice(0, -1) : letters, tone, erhua }
-}
+})
 
 export const syllablesOf = (pinyin: string): Syllable[] => (pinyin.match(SYLLABLE) ?? []).map(readSyllable)
 

@@ -9,7 +9,7 @@ import type { PhraseMarks } from './PhraseLines'
 import PhraseRow from './PhraseRow'
 import { useSpeaker } from './useSpeaker'
 
-export const SCREENFUL = 6
+const SCREENFUL = 6
 
 export type ListedPhrase = { phrase: Phrase; marks?: PhraseMarks }
 

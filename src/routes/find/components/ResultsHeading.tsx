@@ -7,9 +7,7 @@ import { Caption, Strong } from '../../../components/text/Latin'
 import { formatLabel, labels } from '../../../constants/wording'
 import PatternRow from '../../../features/phrase/PatternRow'
 import type { Pattern } from '../../../models/course'
-
-/** More would push the phrases out of view. */
-const LEADING_PATTERNS = 2
+import { LEADING_PATTERNS } from '../rules/resultsLayout'
 
 /** The patterns that match, over the count of the phrases that do. */
 const ResultsHeading = ({ patterns, count }: { patterns: Pattern[]; count: number }): ReactElement => {

@@ -1,12 +1,11 @@
-import memoize from 'lodash/memoize'
 import range from 'lodash/range'
 
 import type { ListedPhrase } from '../../../features/phrase/PhraseList'
 import type { Pattern, Phrase } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
 import { FIT, matchApart, matchChinese, matchEnglish } from './matching'
-import { ENGLISH_WORD, type Query, bareWord } from './query'
-import { inAllForms, searchIndexOf } from './searchIndex'
+import type { Query } from './query'
+import { patternIndexOf, searchIndexOf } from './searchIndex'
 
 const RANKS_PER_FIT = 4
 
@@ -25,14 +24,6 @@ export const findPhrases = (course: Course, { signs, runs, words }: Query, studi
   })
   return ranks.flat()
 }
-
-const patternIndexOf = memoize(({ patternsById, dictionary }: Course) =>
-  [...patternsById.values()].map(pattern => ({
-    pattern,
-    forms: inAllForms(pattern.form, dictionary),
-    nameWords: new Set(bareWord(pattern.name).match(ENGLISH_WORD)),
-  })),
-)
 
 /** The patterns whose form has all the typed characters, or whose name has all the typed words. */
 export const findPatterns = (course: Course, { signs, words }: Query): Pattern[] =>

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize'
 
 import type { Span } from '../../../components/text/marked'
-import type { DictEntry, Phrase } from '../../../models/course'
+import type { DictEntry, Pattern, Phrase } from '../../../models/course'
 import type { Course } from '../../../models/courseIndex'
 import { NEUTRAL } from '../../../models/pinyin'
 import { wordsOf } from '../../../models/words'
@@ -40,7 +40,7 @@ const formsIn = memoize((dictionary: DictEntry[]): Map<string, string> => {
   return forms
 })
 
-export const inAllForms = (text: string, dictionary: DictEntry[]): string => {
+const inAllForms = (text: string, dictionary: DictEntry[]): string => {
   const forms = formsIn(dictionary)
   return text.replace(/./g, character => forms.get(character) ?? character)
 }
@@ -94,3 +94,13 @@ export const searchIndexOf = memoize(({ phrasesById, dictionary }: Course): Inde
       .filter(word => word.text !== ''),
   }))
 })
+
+type IndexedPattern = { pattern: Pattern; forms: string; nameWords: Set<string> }
+
+export const patternIndexOf = memoize(({ patternsById, dictionary }: Course): IndexedPattern[] =>
+  [...patternsById.values()].map(pattern => ({
+    pattern,
+    forms: inAllForms(pattern.form, dictionary),
+    nameWords: new Set(bareWord(pattern.name).match(ENGLISH_WORD)),
+  })),
+)
