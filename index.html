@@ -53,7 +53,6 @@
         touch-action: pan-y pinch-zoom;
       }
       [data-testid='prompt'],
-      [data-testid='card-hanzi'],
       [data-testid='card-english'] {
         text-wrap: balance;
       }

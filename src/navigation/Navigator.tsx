@@ -9,13 +9,11 @@ import { clockRead } from '../store/clock'
 import { useAppDispatch } from '../store/hooks'
 import Tabs from './Tabs'
 import { followInHistory, stateOnOpening } from './browserHistory'
-import { later, loadLaterScreens } from './later'
+import { later } from './later'
 import { stackOptions } from './stackOptions'
 
 const Stack = createStackNavigator<RootRoutes>()
 
-/** Time for Home to be painted. */
-const HEAD_START_MS = 50
 const DOCUMENT_TITLE = { formatter: () => labels.appName }
 
 /** `atHome` ignores the browser's address, which after a crash would lead to the same screen. */
@@ -25,10 +23,6 @@ const Navigator = ({ atHome }: { atHome: boolean }): ReactElement => {
   const base = isDark ? DarkTheme : DefaultTheme
   const navigation = useNavigationContainerRef<RootRoutes>()
   const [initialState] = useState(() => (atHome ? undefined : stateOnOpening()))
-  useEffect(() => {
-    const timer = setTimeout(loadLaterScreens, HEAD_START_MS)
-    return () => clearTimeout(timer)
-  }, [])
   // The container, as a child, is ready before this runs.
   useEffect(() => followInHistory(navigation), [navigation])
 

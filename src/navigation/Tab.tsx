@@ -55,9 +55,9 @@ const Badge = styled.View`
   background-color: ${color('accent')};
 `
 
-type TabProps = { name: keyof TabRoutes; selected: boolean; onPress: () => void }
+type TabProps = { name: keyof TabRoutes; selected: boolean; onOpen: (name: keyof TabRoutes) => void }
 
-const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
+const Tab = ({ name, selected, onOpen }: TabProps): ReactElement => {
   const count = useAppSelector(state => (name === 'Review' ? selectDueCount(state) : 0))
   const { label, drawing } = TABS[name]
   const tint = selected ? 'onBand' : 'onBandMuted'
@@ -68,7 +68,7 @@ const Tab = ({ name, selected, onPress }: TabProps): ReactElement => {
       aria-selected={selected}
       aria-label={count > 0 ? formatLabel(labels.tabs.reviewDue, { count }) : label}
       testID={`tab-${label.toLowerCase()}`}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
     >
       {/* First in the tree, so that its text reads as its label does. */}
       <Fine $color={tint}>{label}</Fine>

@@ -16,19 +16,18 @@ const Tabs = styled(Column)`
 `
 
 // The library's own bar takes its badge from the navigator's options, so each answer would redraw the navigator.
-const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => (
-  <Strip style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
-    <Tabs role='tablist'>
-      {state.routes.map(({ key, name }, index) => (
-        <Tab
-          key={key}
-          name={name as keyof TabRoutes}
-          selected={index === state.index}
-          onPress={() => navigation.navigate(name, name === 'Course' ? { screen: 'Home', pop: true } : undefined)}
-        />
-      ))}
-    </Tabs>
-  </Strip>
-)
+const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+  const open = (name: keyof TabRoutes): void =>
+    navigation.navigate(name, name === 'Course' ? { screen: 'Home', pop: true } : undefined)
+  return (
+    <Strip style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+      <Tabs role='tablist'>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab key={key} name={name as keyof TabRoutes} selected={index === state.index} onOpen={open} />
+        ))}
+      </Tabs>
+    </Strip>
+  )
+}
 
 export default TabBar

@@ -1,4 +1,4 @@
-// Every screen but Home, which a browser loads only once Home is up.
+// Every screen but Home, by its route's name.
 export { default as About } from '../routes/settings/AboutScreen'
 export { default as FillIn } from '../routes/fill-in/FillInScreen'
 export { default as Find } from '../routes/find/FindScreen'

@@ -4,6 +4,7 @@ import { type StartClip, createAudioChannel } from './audioChannel'
 const AUDIO_FOLDER = 'audio'
 /** The browser refused to play before the first tap, or the play was interrupted. Nothing is wrong with the clip. */
 const HARMLESS_ERRORS = ['NotAllowedError', 'AbortError']
+const RELEASE_DELAY_MS = 200
 
 const startClip: StartClip = (audioFile, speed, { onStart, onEnd, onError }) => {
   const element = new Audio(`${AUDIO_FOLDER}/${audioFile}`)
@@ -17,9 +18,9 @@ const startClip: StartClip = (audioFile, speed, { onStart, onEnd, onError }) => 
   element.play().then(onStart, (error: DOMException) => (HARMLESS_ERRORS.includes(error.name) ? onEnd() : onError()))
   return () => {
     element.pause()
-    // Loading without a source cancels the download and frees the decoder.
+    // Loading without a source cancels the download and frees the decoder. It is slow, so the next card goes first.
     element.removeAttribute('src')
-    element.load()
+    setTimeout(() => element.load(), RELEASE_DELAY_MS)
   }
 }
 

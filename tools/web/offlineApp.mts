@@ -51,7 +51,5 @@ export const offlineApp = (): Plugin[] => {
     },
   })
 
-  // The benchmark builds its blank page, from another root, with the same configuration.
-  const apply: Plugin['apply'] = ({ root }, { command }) => command === 'build' && root === undefined
-  return [webAssets, ...serviceWorker].map(plugin => ({ ...plugin, apply }))
+  return [webAssets, ...serviceWorker]
 }
