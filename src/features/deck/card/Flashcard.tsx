@@ -36,14 +36,12 @@ const Table = styled(GestureHandlerRootView)<{ $padding: number }>`
   padding: ${({ $padding }) => $padding}px;
 `
 
-// Never selectable, or a browser would restyle all of its text whenever the swipe is switched on or off.
 const Face = styled(SwingingView)<{ $padding: number }>`
   ${surface}
   flex: 1;
   gap: ${SPACE.xs}px;
   padding: ${({ $padding }) => $padding}px;
   border-radius: ${RADIUS.sheet}px;
-  user-select: none;
 `
 
 // A surface, not a button: keys and screen readers have "Show answer".
