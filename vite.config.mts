@@ -1,7 +1,6 @@
 import { transformAsync } from '@babel/core'
 import { transform as svgToComponent } from '@svgr/core'
 import { readFile } from 'node:fs/promises'
-import { resolve } from 'node:path'
 import { type Plugin, defineConfig } from 'vite'
 
 import { offlineApp } from './tools/web/offlineApp.mts'
@@ -40,21 +39,11 @@ const reactCompiler: Plugin = {
   },
 }
 
-const styledPrimitives: Plugin = {
-  name: 'styled-primitives',
-  enforce: 'pre',
-  resolveId: {
-    filter: { id: /^react-native(-web)?$/ },
-    handler: (_, importer) =>
-      importer?.includes('styled-components') ? resolve('tools/web/styledPrimitives.ts') : null,
-  },
-}
-
 export default defineConfig({
   // Relative, so that the app works in any folder of a host.
   base: './',
   publicDir: 'assets/bundled',
-  plugins: [svgComponents, reactCompiler, styledPrimitives, offlineApp()],
+  plugins: [svgComponents, reactCompiler, offlineApp()],
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   define: { global: 'globalThis', __DEV__: 'false' },
   build: {
