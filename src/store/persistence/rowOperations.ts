@@ -34,6 +34,16 @@ export const settleAll = async (writes: Promise<void>[]): Promise<void> => {
   await Promise.all(writes)
 }
 
+export const removeGeneration = async (
+  storage: KeyValueStorage,
+  generation: string,
+  except: RowChange[] = [],
+): Promise<void> => {
+  const kept = new Map(except)
+  const keys = (await ownKeys(storage)).filter(key => key.startsWith(generationPrefix(generation)) && !kept.has(key))
+  await settleAll(keys.map(key => storage.removeItem(key)))
+}
+
 /** Removes every row but this generation's. In the former store the head goes first, which marks the move as done. */
 export const removeOtherRows = async (storage: DeviceStorage, generation: string): Promise<void> => {
   const { former } = storage

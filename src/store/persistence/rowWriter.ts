@@ -2,7 +2,7 @@ import noop from 'lodash/noop'
 import { v4 as uuid } from 'uuid'
 
 import type { DeviceStorage } from '../../services/keyValueStorage'
-import { type RowChange, changedAnswerRows, changedRows } from './changedRows'
+import { changedAnswerRows, changedRows } from './changedRows'
 import {
   HEAD_KEY,
   NOTHING_SAVED,
@@ -13,7 +13,7 @@ import {
   headRow,
   rowKey,
 } from './format'
-import { appendToPages, putRow, removeOtherRows, settleAll } from './rowOperations'
+import { appendToPages, putRow, removeGeneration, removeOtherRows, settleAll } from './rowOperations'
 
 const RETRY_MS = 10_000
 
@@ -94,10 +94,9 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
     }
   }
 
-  /** Frees the room that a failed replace took, and saves the learner's work since among the rows in use. */
-  const fallBack = async (rows: RowChange[]): Promise<void> => {
+  /** Saves the learner's work since a failed replace among the rows in use. */
+  const fallBack = async (): Promise<void> => {
     const { generation, hasHead } = inUse
-    await settleAll(rows.map(([key]) => storage.removeItem(key)))
     // First, as an answer or a setting may overwrite the damaged row.
     await Promise.allSettled(
       Object.entries(latest.setAside)
@@ -120,11 +119,14 @@ export const createRowWriter = (storage: DeviceStorage): RowWriter => {
         await commit(committed)
       }
       await settleAll(rows.map(row => putRow(storage, row)))
+      // An earlier try may have left a row that Undo has since emptied.
+      await removeGeneration(storage, state.generation, rows)
       await commit(state)
     } catch (error) {
       // A write that reports a failure may have gone through.
       if (!(await storage.getItem(HEAD_KEY))?.includes(state.generation)) {
-        await fallBack(rows)
+        await removeGeneration(storage, state.generation)
+        await fallBack()
       }
       throw error
     }

@@ -250,6 +250,20 @@ describe('replacing', () => {
     expect([selectRecord(reopened, 'h3-0001')?.box, entriesOf(reopened.progress).length]).toEqual([1, 61])
   })
 
+  it('does not bring back an undone answer from the rows of a failed try', async () => {
+    const storage = createMemoryStorage(usual)
+    const store = await openStore(storage)
+    storage.before = (operation, key) =>
+      operation === 'removeItem' || key.includes('/rounds/') ? Promise.reject(new Error('failed')) : undefined
+    store.dispatch(restoreBackup(backup))
+    const receipt = store.dispatch(answer('h3-0001'))
+    await drain()
+    storage.before = rejecting()
+    store.dispatch(answerUndone(receipt))
+    await drain()
+    expect(savedPart(await reopen(storage))).toEqual(savedPart(store))
+  })
+
   it('removes every row on a reset, set-aside ones too, at the next write if it must', async () => {
     const storage = createMemoryStorage(savedRows({ ...learner, setAside: { old: '{x' } }))
     storage.before = rejecting('removeItem')
