@@ -50,7 +50,7 @@ export type CardLayout = {
 }
 
 /** A taught card shows more: its patterns' notes are open, and a new learner has a hint below them. */
-type Teaching = { isTaught?: boolean; hasHint?: boolean }
+type Teaching = { isTaught: boolean; hasHint: boolean }
 
 const notesHeight = ({ newWords, patterns = [] }: Phrase, { isTaught, hasHint }: Teaching): number =>
   HEIGHTS.hint +
@@ -77,7 +77,7 @@ export const layOutCard = (
   room: Room,
   textScale: number,
   hasControls: boolean,
-  teaching: Teaching = {},
+  teaching: Teaching,
 ): CardLayout => {
   // Around the card and inside it, with its border.
   const inset = 4 * cardPadding(room) + 2

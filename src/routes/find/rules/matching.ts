@@ -63,8 +63,8 @@ export const matchChinese = ({ cells, forms }: Indexed, signs: Sign[]): Match | 
 
 /** Several runs, wherever they stand. The first is marked. */
 export const matchApart = (indexed: Indexed, runs: Sign[][]): Match | undefined => {
-  const first = runs.length > 1 && runs.every(run => matchChinese(indexed, run)) && matchChinese(indexed, runs[0] ?? [])
-  return first ? { ...first, fit: FIT.loose } : undefined
+  const first = runs.length > 1 && matchChinese(indexed, runs[0] ?? [])
+  return first && runs.slice(1).every(run => matchChinese(indexed, run)) ? { ...first, fit: FIT.loose } : undefined
 }
 
 /** The words in a row, of which the last may be unfinished, or failing that all of them in any order. */
